@@ -1,0 +1,3 @@
+import type { StageScenes } from '../types';
+
+export const kishorScenes: StageScenes = {};

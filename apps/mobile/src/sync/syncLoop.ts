@@ -1,0 +1,114 @@
+import { getErrorCode, type ErrorCode } from '../api/errors';
+import type { ProblemCode } from '../domain/types';
+import type { Clock } from '../services';
+import { Backoff } from './backoff';
+import { pullContent, pullDailyContests } from './pullContent';
+import { pullFamily } from './pullFamily';
+import { OutboxSender } from './push';
+import type { SyncContext } from './syncContext';
+
+const PULL_KEY = 'pull';
+
+export interface SyncListener {
+  onCycleStarted(): void;
+  onCycleEnded(errorCode: ErrorCode | null): void;
+  onPulled(): void;
+  onRefusal(code: ProblemCode): void;
+}
+
+/** Runs one cycle at a time: push, then pull. It retries by itself until stopped. */
+export class SyncLoop {
+  private readonly backoff: Backoff;
+  private readonly sender: OutboxSender;
+  private controller: AbortController | null = null;
+  private runningCycles: Promise<void> | null = null;
+  private isCycleRequested = false;
+  private shouldCheckForUpdates = false;
+  private pullErrorCode: ErrorCode | null = null;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly deviceClock: Clock,
+    private readonly listener: SyncListener,
+  ) {
+    this.backoff = new Backoff(deviceClock);
+    this.sender = new OutboxSender(context, this.backoff, listener.onRefusal);
+  }
+
+  start(): void {
+    this.controller ??= new AbortController();
+    this.refresh();
+  }
+
+  /** Resolves once the loop has made its last write. */
+  async stop(): Promise<void> {
+    this.controller?.abort();
+    this.controller = null;
+    clearTimeout(this.retryTimer);
+    this.context.api.cancelRequests();
+    await this.runningCycles;
+  }
+
+  /** Syncs at once, whatever the backoff, and checks for new content. */
+  refresh(): Promise<void> {
+    this.backoff.reset();
+    this.shouldCheckForUpdates = true;
+    return this.requestCycle();
+  }
+
+  /** Resolves after a cycle that started later than this call. It never rejects. */
+  requestCycle(): Promise<void> {
+    this.isCycleRequested = true;
+    this.runningCycles ??= Promise.resolve().then(() => this.runCycles());
+    return this.runningCycles;
+  }
+
+  private async runCycles(): Promise<void> {
+    while (this.isCycleRequested && this.controller) {
+      const { signal } = this.controller;
+      const startTimeMs = this.deviceClock.getTimeMs();
+      this.isCycleRequested = false;
+      clearTimeout(this.retryTimer);
+      this.listener.onCycleStarted();
+      const errorCode = await this.runCycle(signal);
+      this.listener.onCycleEnded(signal.aborted ? null : errorCode);
+      if (!signal.aborted) this.scheduleRetry(startTimeMs);
+    }
+    this.runningCycles = null;
+  }
+
+  private async runCycle(signal: AbortSignal): Promise<ErrorCode | null> {
+    try {
+      await this.sender.sendDueRows(signal);
+      if (!this.backoff.isDue(PULL_KEY)) return this.pullErrorCode;
+      await this.pull(signal);
+      this.backoff.recordSuccess(PULL_KEY);
+      this.pullErrorCode = null;
+    } catch (error) {
+      this.backoff.recordFailure(PULL_KEY, error);
+      this.pullErrorCode = getErrorCode(error);
+    }
+    return this.pullErrorCode;
+  }
+
+  private async pull(signal: AbortSignal): Promise<void> {
+    const account = await this.context.localData.runInTransaction((tables) => tables.account.get());
+    if (signal.aborted || account?.role !== 'parent') return;
+    await pullFamily(this.context);
+    if (signal.aborted) return;
+    await pullContent(this.context, this.shouldCheckForUpdates);
+    // A refresh requested during this cycle still gets its own check.
+    if (!this.isCycleRequested) this.shouldCheckForUpdates = false;
+    if (signal.aborted) return;
+    await pullDailyContests(this.context);
+    if (!signal.aborted) this.listener.onPulled();
+  }
+
+  private scheduleRetry(cycleStartTimeMs: number): void {
+    const retryTimeMs = this.backoff.getNextRetryTimeMs(cycleStartTimeMs);
+    if (retryTimeMs === Infinity) return;
+    const delayMs = Math.max(0, retryTimeMs - this.deviceClock.getTimeMs());
+    this.retryTimer = setTimeout(() => this.requestCycle(), delayMs);
+  }
+}

@@ -23,7 +23,10 @@ export interface AudioPlayer {
   getDurationSeconds(uri: string): Promise<number>;
   /** Plays over the current track. */
   playEffect(effect: SoundEffect): void;
-  /** Stops playback and releases the audio session to speech recognition or video. */
+  /**
+   * Stops playback and releases the audio session to speech recognition or video. Until resume()
+   * is called, a new playback completes as `stopped` and effects are silent.
+   */
   suspend(): Promise<void>;
   resume(): Promise<void>;
 }

@@ -1,20 +1,19 @@
-/** Usage: `npm run pictures -w content -- <name prefix> ...`. Previews are written to `out/`. */
-import { mkdir } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+/** Usage: `npm run pictures -w content -- [name prefix ...]`. Previews are written to `out/`. */
+import { join } from 'node:path';
 import { createElement, type ReactElement } from 'react';
-import { renderToStaticMarkup } from 'react-dom/server';
 import sharp from 'sharp';
+import { cards } from '../art/cards';
 import { choices } from '../art/choices';
 import { scenesByStage } from '../art/scenes';
+import { CONTENT_DIRECTORY } from './paths';
+import { writePreview, writeWebp } from './rendering';
+import { selectByPrefix } from './selection';
 
 interface Picture {
   name: string;
   element: ReactElement;
   outputPath?: string;
 }
-
-const CONTENT_DIRECTORY = join(import.meta.dirname, '..');
-const WEBP_QUALITY = 80;
 
 const pictures: Picture[] = [
   ...Object.entries(scenesByStage).flatMap(([stage, scenes]) =>
@@ -35,21 +34,15 @@ const pictures: Picture[] = [
     element,
     outputPath: join('choices', `${name}.webp`),
   })),
+  ...Object.entries(cards).map(([id, artwork]) => ({
+    name: `card-${id}`,
+    element: createElement(artwork),
+    outputPath: join('cards', `${id}.webp`),
+  })),
 ];
 
-const prefixes = process.argv.slice(2);
-await mkdir(join(CONTENT_DIRECTORY, 'out'), { recursive: true });
-for (const { name, element, outputPath } of pictures) {
-  if (prefixes.length > 0 && !prefixes.some((prefix) => name.startsWith(prefix))) continue;
-  const svg = Buffer.from(renderToStaticMarkup(element));
-  const previewPath = join(CONTENT_DIRECTORY, 'out', `${name}.png`);
-  await sharp(svg).removeAlpha().png({ compressionLevel: 1 }).toFile(previewPath);
-  if (outputPath) {
-    const absolutePath = join(CONTENT_DIRECTORY, outputPath);
-    await mkdir(dirname(absolutePath), { recursive: true });
-    await sharp(previewPath)
-      .webp({ quality: WEBP_QUALITY, smartSubsample: true })
-      .toFile(absolutePath);
-  }
+for (const { name, element, outputPath } of selectByPrefix(pictures, process.argv.slice(2))) {
+  const previewPath = await writePreview(name, element);
+  if (outputPath) await writeWebp(sharp(previewPath), join(CONTENT_DIRECTORY, outputPath));
   console.log(previewPath);
 }

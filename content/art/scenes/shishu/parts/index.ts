@@ -1,0 +1,4 @@
+export * from './belongings';
+export * from './characters';
+export * from './poses';
+export * from './symbols';

@@ -99,6 +99,7 @@ module.exports = {
     '*.gen.ts',
     'apps/mobile/android/',
     'apps/mobile/build/',
+    'apps/mobile/dev/dist/',
     'apps/mobile/ios/',
     'apps/mobile/test-results/',
     'content/out/',

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, Text, useColorScheme } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+// From Simple Icons (CC0).
+const APPLE_LOGO_PATH =
+  'M12.152 6.896c-.948 0-2.415-1.078-3.96-1.04-2.04.027-3.91 1.183-4.961 3.014-2.117 3.675-.546 9.103 1.519 12.09 1.013 1.454 2.208 3.09 3.792 3.039 1.52-.065 2.09-.987 3.935-.987 1.831 0 2.35.987 3.96.948 1.637-.026 2.676-1.48 3.676-2.948 1.156-1.688 1.636-3.325 1.662-3.415-.039-.013-3.182-1.221-3.22-4.857-.026-3.04 2.48-4.494 2.597-4.559-1.429-2.09-3.623-2.324-4.39-2.376-2-.156-3.675 1.09-4.61 1.09zM15.53 3.83c.843-1.012 1.4-2.427 1.245-3.83-1.207.052-2.662.805-3.532 1.818-.78.896-1.454 2.338-1.273 3.714 1.338.104 2.715-.688 3.559-1.701';
+
+interface SignInPressableProps {
+  label: string;
+  isBusy: boolean;
+  onPress(): void;
+}
+
+/**
+ * A custom Sign in with Apple button, because Apple's own exists only on iOS and only in the
+ * language of the device. Apple requires its logo, and black and white instead of theme colors.
+ */
+export function SignInPressable({ label, isBusy, onPress }: SignInPressableProps): ReactNode {
+  const isDark = useColorScheme() === 'dark';
+  const color = isDark ? 'black' : 'white';
+  const backgroundColor = isDark ? 'white' : 'black';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      className="flex-row items-center justify-center active:opacity-80"
+      style={[styles.button, { backgroundColor }]}
+      onPress={onPress}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        <Svg width={20} height={20} viewBox="0 0 24 24">
+          <Path d={APPLE_LOGO_PATH} fill={color} />
+        </Svg>
+      )}
+      <Text style={[styles.label, { color }]}>{label}</Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 56, gap: 8, paddingHorizontal: 16, borderRadius: 12 },
+  label: { flexShrink: 1, fontFamily: 'Mukta-Bold', fontSize: 19, lineHeight: 29 },
+});

@@ -1,0 +1,6 @@
+import type { Clock } from '../device';
+
+export const clock: Clock = {
+  getTimeMs: () => Date.now(),
+  getUtcOffsetMinutes: () => -new Date().getTimezoneOffset(),
+};

@@ -5,9 +5,9 @@ import path from 'node:path';
 
 const port = process.env.PREVIEW_PORT ?? '8391';
 const EXPO_ARGUMENTS: Record<string, string[] | undefined> = {
-  start: ['start', '--web', '--localhost', '--port', port],
-  export: ['export', '--platform', 'web', '--no-minify'],
-  serve: ['serve', '--port', port],
+  start: ['start', 'dev', '--web', '--localhost', '--port', port],
+  export: ['export', 'dev', '--platform', 'web', '--no-minify'],
+  serve: ['serve', 'dev', '--port', port],
 };
 const WASM_PATHS = [
   require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
@@ -25,7 +25,8 @@ for (const wasmPath of WASM_PATHS) {
 if (command !== 'export') console.log(`Sankalp preview: http://localhost:${port}`);
 
 const expo = fork(require.resolve('expo/bin/cli'), [...expoArguments, ...extraArguments], {
-  cwd: __dirname,
+  // Tailwind CSS looks for its configuration in the working directory.
+  cwd: path.dirname(__dirname),
   execArgv: [],
   env: {
     ...process.env,

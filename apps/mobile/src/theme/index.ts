@@ -1,0 +1,5 @@
+export * from './motion';
+export * from './navigationTheme';
+export * from './StageProvider';
+export * from './ThemeProvider';
+export * from './tokens';

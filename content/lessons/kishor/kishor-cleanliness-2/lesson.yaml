@@ -1,8 +1,8 @@
 topicId: 4
 order: 2
 title:
-  hi: रात के दो बजे वाले
-  en: The two o’clock club
+  hi: देर तक जागने की होड़
+  en: The staying-up contest
 pictureDescription:
   hi: कार्तिक की दीदी उसे नई समय-सारणी दिखा रही हैं, जिसमें नींद और खेल की भी जगह है।
   en: Karthik’s sister shows him a new timetable that has room for sleep and cricket.

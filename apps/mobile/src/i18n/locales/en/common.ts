@@ -36,7 +36,6 @@ export const common = {
   switchProfile: '{{name}}, switch profile',
   deleteDigit: 'Delete last digit',
   step: 'Step {{step}} of {{stepCount}}',
-  pictureUnavailable: 'Picture not available',
   pendingTasks_one: '{{name}}, {{count}} task waiting',
   pendingTasks_other: '{{name}}, {{count}} tasks waiting',
   lamp: {

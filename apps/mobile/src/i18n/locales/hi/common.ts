@@ -33,7 +33,6 @@ export const common: Translation<typeof english> = {
   switchProfile: '{{name}}, प्रोफ़ाइल बदलें',
   deleteDigit: 'आख़िरी अंक मिटाएँ',
   step: '{{stepCount}} में से चरण {{step}}',
-  pictureUnavailable: 'चित्र उपलब्ध नहीं है',
   pendingTasks_one: '{{name}}, {{count}} काम की पुष्टि बाकी',
   pendingTasks_other: '{{name}}, {{count}} कामों की पुष्टि बाकी',
   lamp: {

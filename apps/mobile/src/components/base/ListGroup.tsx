@@ -1,0 +1,36 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from './Divider';
+import { StyledText } from './StyledText';
+
+interface ListGroupProps {
+  title?: string;
+  className?: string;
+  children: ReactNode;
+}
+
+/** Draws a hairline between its children. */
+export function ListGroup({ title, className, children }: ListGroupProps) {
+  const items = Children.toArray(children).filter(isValidElement);
+  return (
+    <View className={className}>
+      {title !== undefined && (
+        <StyledText
+          role="heading"
+          aria-level={2}
+          variant="labelSmall"
+          color="foregroundMuted"
+          className="pt-3"
+        >
+          {title}
+        </StyledText>
+      )}
+      {items.map((item, index) => (
+        <Fragment key={item.key}>
+          {index > 0 && <Divider />}
+          {item}
+        </Fragment>
+      ))}
+    </View>
+  );
+}

@@ -18,7 +18,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Nonce' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/apple:
     post:
       operationId: signInWithApple
@@ -36,7 +36,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Session' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/refresh:
     post:
       operationId: refreshSession
@@ -54,7 +54,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/TokenPair' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/sign-out:
     post:
       operationId: signOut
@@ -69,7 +69,7 @@ paths:
       responses:
         '204':
           description: No content
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /me:
     get:
       operationId: getUser
@@ -81,7 +81,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     patch:
       operationId: updateUser
       tags: [account]
@@ -97,7 +97,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteUser
       tags: [account]
@@ -105,7 +105,7 @@ paths:
       responses:
         '204':
           description: No content
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /children:
     get:
       operationId: listChildren
@@ -117,7 +117,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ChildList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createChild
       tags: [children]
@@ -133,7 +133,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Child' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /children/{id}:
     put:
       operationId: putChild
@@ -155,7 +155,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Child' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteChild
       tags: [children]
@@ -168,7 +168,7 @@ paths:
       responses:
         '204':
           description: No content
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /topics:
     get:
       operationId: listTopics
@@ -180,7 +180,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/TopicList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /cards:
     get:
       operationId: listCards
@@ -192,7 +192,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/CardList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /lessons:
     get:
       operationId: listLessons
@@ -203,17 +203,19 @@ paths:
           in: query
           required: true
           schema: { $ref: '#/components/schemas/Stage' }
+          x-oapi-codegen-extra-tags: { validate: oneof=shishu bal kishor tarun }
         - name: since
           in: query
           required: false
           schema: { type: integer, format: int64 }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0' }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LessonManifest' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /lessons/{id}:
     get:
       operationId: getLesson
@@ -230,7 +232,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Lesson' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /booklet:
     get:
       operationId: getBooklet
@@ -241,13 +243,14 @@ paths:
           in: query
           required: true
           schema: { $ref: '#/components/schemas/Stage' }
+          x-oapi-codegen-extra-tags: { validate: oneof=shishu bal kishor tarun }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Booklet' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /media/{sha256}/reference:
     get:
       operationId: getMediaReference
@@ -264,7 +267,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/MediaFile' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /media/{sha256}:
     get:
       operationId: downloadMedia
@@ -290,7 +293,7 @@ paths:
           content:
             application/octet-stream:
               schema: { type: string, format: binary }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /progress:
     get:
       operationId: getFamilyProgress
@@ -301,13 +304,14 @@ paths:
           in: query
           required: false
           schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,nonul,max=2000' }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/FamilyProgress' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     put:
       operationId: putLessonProgress
       tags: [progress]
@@ -323,7 +327,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LessonProgress' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /home-tasks:
     get:
       operationId: listHomeTasks
@@ -334,13 +338,14 @@ paths:
           in: query
           required: false
           schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,nonul,max=2000' }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/HomeTaskList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: putHomeTask
       tags: [progress]
@@ -356,7 +361,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/HomeTask' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /children/{id}/lamp-dates/{date}:
     put:
       operationId: putLampDate
@@ -377,7 +382,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LampDate' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /children/{id}/cards/{cardId}:
     put:
       operationId: putChildCard
@@ -403,7 +408,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ChildCard' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes:
     get:
       operationId: listClasses
@@ -415,7 +420,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ClassList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createClass
       tags: [classes]
@@ -431,7 +436,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SchoolClass' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/join:
     post:
       operationId: joinClass
@@ -448,7 +453,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/JoinedClass' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}:
     patch:
       operationId: renameClass
@@ -470,7 +475,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SchoolClass' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteClass
       tags: [classes]
@@ -483,7 +488,7 @@ paths:
       responses:
         '204':
           description: No content
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}/code:
     post:
       operationId: regenerateClassCode
@@ -500,7 +505,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SchoolClass' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}/members:
     get:
       operationId: listClassMembers
@@ -517,7 +522,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ClassMemberList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}/members/{childId}:
     delete:
       operationId: removeClassMember
@@ -535,7 +540,7 @@ paths:
       responses:
         '204':
           description: No content
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}/contests:
     get:
       operationId: listClassContests
@@ -552,7 +557,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ClassContestList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: scheduleWeeklyContest
       tags: [classes]
@@ -573,7 +578,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ClassContest' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}/contests/{contestId}:
     delete:
       operationId: cancelWeeklyContest
@@ -591,7 +596,7 @@ paths:
       responses:
         '204':
           description: No content
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}/contests/{contestId}/results:
     get:
       operationId: getClassResults
@@ -612,7 +617,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ClassResults' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{id}/contests/{contestId}/results.csv:
     get:
       operationId: exportClassResults
@@ -631,13 +636,14 @@ paths:
           in: query
           required: true
           schema: { $ref: '#/components/schemas/Language' }
+          x-oapi-codegen-extra-tags: { validate: oneof=hi en }
       responses:
         '200':
           description: OK
           content:
             text/csv:
               schema: { type: string }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /contests:
     get:
       operationId: listContests
@@ -648,13 +654,14 @@ paths:
           in: query
           required: true
           schema: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: required }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ContestList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /daily-contests:
     get:
       operationId: listDailyContests
@@ -665,21 +672,24 @@ paths:
           in: query
           required: true
           schema: { $ref: '#/components/schemas/Stage' }
+          x-oapi-codegen-extra-tags: { validate: oneof=shishu bal kishor tarun }
         - name: from
           in: query
           required: true
           schema: { type: string, format: date }
+          x-oapi-codegen-extra-tags: { validate: required }
         - name: to
           in: query
           required: true
           schema: { type: string, format: date }
+          x-oapi-codegen-extra-tags: { validate: required }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/DailyContestList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /contests/{id}/registrations:
     post:
       operationId: registerForContest
@@ -698,7 +708,7 @@ paths:
       responses:
         '204':
           description: No content
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /contests/{id}/attempts:
     post:
       operationId: startAttempt
@@ -720,7 +730,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Attempt' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /contests/{id}/entries:
     post:
       operationId: submitEntry
@@ -742,7 +752,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ContestEntry' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /contests/{id}/standings:
     get:
       operationId: getStandings
@@ -763,14 +773,12 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Standings' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /contests/{id}/standings/live:
     get:
       operationId: watchStandings
       tags: [stream]
-      summary:
-        WebSocket that sends Standings as JSON on connection and on change. Offer the subprotocols
-        `bearer` and the access token.
+      summary: WebSocket that sends Standings as JSON on connection and on change. Offer the subprotocols `bearer` and the access token.
       parameters:
         - name: id
           in: path
@@ -779,7 +787,7 @@ paths:
       responses:
         '101':
           description: Switching protocols.
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /contests/{id}/review:
     get:
       operationId: getContestReview
@@ -794,13 +802,14 @@ paths:
           in: query
           required: true
           schema: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: required }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ContestReview' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /certificates:
     get:
       operationId: listCertificates
@@ -812,7 +821,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/CertificateList' }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
   /certificates/{id}/image:
     get:
       operationId: downloadCertificate
@@ -838,12 +847,205 @@ paths:
           content:
             image/png:
               schema: { type: string, format: binary }
-        default: { $ref: '#/components/responses/Problem' }
+        default: { $ref: '#/components/responses/Failure' }
+  /admin/media:
+    post:
+      operationId: uploadMedia
+      tags: [editor]
+      summary: Store a WebP, PNG, JPEG, MP3, MP4 or WebVTT file of at most 50 MB.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MediaFile' }
+        default: { $ref: '#/components/responses/Failure' }
+  /admin/lessons:
+    put:
+      operationId: publishLesson
+      tags: [editor]
+      summary: Publish or unpublish a lesson with its questions.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LessonPublication' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublishResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /admin/questions:
+    put:
+      operationId: publishQuestions
+      tags: [editor]
+      summary: Replace the question bank of a stage.
+      parameters:
+        - name: stage
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Stage' }
+          x-oapi-codegen-extra-tags: { validate: oneof=shishu bal kishor tarun }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/QuestionBank' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublishResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /admin/topics:
+    put:
+      operationId: publishTopics
+      tags: [editor]
+      summary: Replace the topics.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TopicList' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublishResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /admin/cards:
+    put:
+      operationId: publishCards
+      tags: [editor]
+      summary: Replace the cards.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CardList' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublishResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /admin/contests:
+    post:
+      operationId: scheduleNationalContest
+      tags: [editor]
+      summary: Schedule a national contest.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NationalContestInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Contest' }
+        default: { $ref: '#/components/responses/Failure' }
+  /admin/contests/{id}:
+    patch:
+      operationId: extendContest
+      tags: [editor]
+      summary: Move the end of an open national contest later.
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema: { type: string, format: uuid }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ContestExtension' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Contest' }
+        default: { $ref: '#/components/responses/Failure' }
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [stream]
+      summary: The process is running.
+      security: []
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Failure' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [stream]
+      summary: PostgreSQL is reachable.
+      security: []
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Failure' }
+  /privacy:
+    get:
+      operationId: getPrivacyPage
+      tags: [stream]
+      summary: The privacy policy, in both languages.
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Failure' }
+  /delete-account:
+    get:
+      operationId: getDeletionPage
+      tags: [stream]
+      summary: How to delete an account, in both languages.
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/apple/callback:
+    post:
+      operationId: receiveAppleRedirect
+      tags: [stream]
+      summary: The redirect target of sign-in on Android. It ignores the body.
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            text/plain:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
   responses:
-    Problem:
+    Failure:
       description: The request failed.
       content:
         application/problem+json:
@@ -929,19 +1131,28 @@ components:
       type: object
       required: [identityToken, authorizationCode, nonce, uiLanguage]
       properties:
-        identityToken: { type: string }
-        authorizationCode: { type: string }
+        identityToken:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=8000' }
+        authorizationCode:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         nonce:
           type: string
           description: The unhashed value from POST /auth/nonce.
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         uiLanguage:
-          $ref: '#/components/schemas/Language'
+          allOf:
+            - { $ref: '#/components/schemas/Language' }
           description: Applies only to a new account.
+          x-oapi-codegen-extra-tags: { validate: oneof=hi en }
     RefreshTokenRequest:
       type: object
       required: [refreshToken]
       properties:
-        refreshToken: { type: string }
+        refreshToken:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
     TokenPair:
       type: object
       required: [accessToken, refreshToken]
@@ -972,27 +1183,48 @@ components:
       type: object
       properties:
         role:
-          $ref: '#/components/schemas/Role'
+          allOf:
+            - { $ref: '#/components/schemas/Role' }
           description: parent or teacher. It can be set once; repeating the same value succeeds.
-        uiLanguage: { $ref: '#/components/schemas/Language' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=parent teacher' }
+        uiLanguage:
+          allOf:
+            - { $ref: '#/components/schemas/Language' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,oneof=hi en' }
         consentVersion:
           type: integer
           minimum: 1
           maximum: 1000
           description: The version of the data notice that the parent accepted.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=1000' }
     ChildInput:
       type: object
       required: [id, displayName, classNumber, avatar, updatedAt]
       properties:
-        id: { type: string, format: uuid }
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
         displayName:
           type: string
-          description:
-            Trimmed and NFC-normalized, then 1 to 20 characters not counting combining marks and
-            joiners, at most 240 bytes, without control characters.
-        classNumber: { type: integer, minimum: 1, maximum: 12 }
-        avatar: { $ref: '#/components/schemas/Avatar' }
-        updatedAt: { type: string, format: date-time }
+          description: Trimmed and NFC-normalized, then 1 to 20 characters not counting combining marks and joiners, at most 240 bytes, without control characters.
+          x-oapi-codegen-extra-tags: { validate: max=1000 }
+        classNumber:
+          type: integer
+          minimum: 1
+          maximum: 12
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=12' }
+        avatar:
+          allOf:
+            - { $ref: '#/components/schemas/Avatar' }
+          x-oapi-codegen-extra-tags:
+            {
+              validate: oneof=avatar-01 avatar-02 avatar-03 avatar-04 avatar-05 avatar-06 avatar-07 avatar-08 avatar-09 avatar-10 avatar-11 avatar-12,
+            }
+        updatedAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags: { validate: required }
     Child:
       type: object
       required: [id, displayName, classNumber, stage, avatar, createdAt, updatedAt]
@@ -1021,7 +1253,9 @@ components:
         url:
           type: string
           description: A signed path relative to the API address, valid for at least 7 days.
-        sha256: { type: string }
+        sha256:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'len=64,hexadecimal' }
         sizeBytes: { type: integer, format: int64 }
         contentType: { type: string }
     AudioTrack:
@@ -1033,6 +1267,7 @@ components:
         timing:
           type: string
           description: WebVTT text with one cue per sentence or pada, and inline word timestamps.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,nonul,max=50000' }
     Video:
       type: object
       required: [file]
@@ -1043,11 +1278,23 @@ components:
       type: object
       required: [id, nameHi, nameEn, taglineHi, taglineEn]
       properties:
-        id: { type: integer, minimum: 1, maximum: 8 }
-        nameHi: { type: string }
-        nameEn: { type: string }
-        taglineHi: { type: string }
-        taglineEn: { type: string }
+        id:
+          type: integer
+          minimum: 1
+          maximum: 8
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=8' }
+        nameHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        nameEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        taglineHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        taglineEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
     TopicList:
       type: object
       required: [topics]
@@ -1055,6 +1302,7 @@ components:
         topics:
           type: array
           items: { $ref: '#/components/schemas/Topic' }
+          x-oapi-codegen-extra-tags: { validate: 'len=8,unique=ID,dive' }
     CardRarity:
       type: string
       enum: [common, rare, epic]
@@ -1062,15 +1310,29 @@ components:
       type: object
       required: [id, nameHi, nameEn, descriptionHi, descriptionEn, rarity, unlockRule, image]
       properties:
-        id: { type: string }
-        nameHi: { type: string }
-        nameEn: { type: string }
-        descriptionHi: { type: string }
-        descriptionEn: { type: string }
-        rarity: { $ref: '#/components/schemas/CardRarity' }
+        id:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: slug }
+        nameHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        nameEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        descriptionHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        descriptionEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        rarity:
+          allOf:
+            - { $ref: '#/components/schemas/CardRarity' }
+          x-oapi-codegen-extra-tags: { validate: oneof=common rare epic }
         unlockRule:
           type: string
           description: level:<level>, streak:<days>, topic:<topicId>, first-task, first-verse or first-contest.
+          x-oapi-codegen-extra-tags: { validate: unlockrule }
         image: { $ref: '#/components/schemas/MediaFile' }
     CardList:
       type: object
@@ -1079,6 +1341,7 @@ components:
         cards:
           type: array
           items: { $ref: '#/components/schemas/Card' }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=200,unique=ID,dive' }
     LessonSummary:
       type: object
       required:
@@ -1136,33 +1399,60 @@ components:
       type: object
       required: [word, hi, en]
       properties:
-        word: { type: string }
-        hi: { type: string }
-        en: { type: string }
+        word:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        hi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        en:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
     QuestionOption:
       type: object
       required: [hi, en]
       properties:
-        hi: { type: string }
-        en: { type: string }
+        hi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        en:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         image: { $ref: '#/components/schemas/MediaFile' }
     Question:
       type: object
       required:
         [id, topicId, promptHi, promptEn, options, correctIndex, explanationHi, explanationEn]
       properties:
-        id: { type: string, format: uuid }
-        topicId: { type: integer }
-        promptHi: { type: string }
-        promptEn: { type: string }
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
+        topicId:
+          type: integer
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=8' }
+        promptHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        promptEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         promptAudioHi: { $ref: '#/components/schemas/AudioTrack' }
         promptAudioEn: { $ref: '#/components/schemas/AudioTrack' }
         options:
           type: array
           items: { $ref: '#/components/schemas/QuestionOption' }
-        correctIndex: { type: integer }
-        explanationHi: { type: string }
-        explanationEn: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'min=2,max=4,dive' }
+        correctIndex:
+          type: integer
+          x-go-type: '*int'
+          x-oapi-codegen-extra-tags: { validate: 'required,min=0,max=3' }
+        explanationHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        explanationEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
     Lesson:
       type: object
       required:
@@ -1196,49 +1486,100 @@ components:
           questions,
         ]
       properties:
-        id: { type: string, format: uuid }
-        stage: { $ref: '#/components/schemas/Stage' }
-        topicId: { type: integer }
-        order: { type: integer }
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
+        stage:
+          allOf:
+            - { $ref: '#/components/schemas/Stage' }
+          x-oapi-codegen-extra-tags: { validate: oneof=shishu bal kishor tarun }
+        topicId:
+          type: integer
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=8' }
+        order:
+          type: integer
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=1000' }
         version: { type: integer }
-        titleHi: { type: string }
-        titleEn: { type: string }
+        titleHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        titleEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         picture: { $ref: '#/components/schemas/MediaFile' }
-        pictureDescriptionHi: { type: string }
-        pictureDescriptionEn: { type: string }
-        storyHi: { type: string }
-        storyEn: { type: string }
+        pictureDescriptionHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        pictureDescriptionEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        storyHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=8000' }
+        storyEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=8000' }
         storyAudioHi: { $ref: '#/components/schemas/AudioTrack' }
         storyAudioEn: { $ref: '#/components/schemas/AudioTrack' }
         videoHi: { $ref: '#/components/schemas/Video' }
         videoEn: { $ref: '#/components/schemas/Video' }
-        verseDevanagari: { type: string }
-        verseTranslit: { type: string }
-        verseMeaningHi: { type: string }
-        verseMeaningEn: { type: string }
-        verseContextHi: { type: string }
-        verseContextEn: { type: string }
+        verseDevanagari:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        verseTranslit:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        verseMeaningHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        verseMeaningEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        verseContextHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,nonul,max=2000' }
+        verseContextEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,nonul,max=2000' }
         wordMeanings:
           type: array
           items: { $ref: '#/components/schemas/WordMeaning' }
-        sourceRefHi: { type: string }
-        sourceRefEn: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=100,dive' }
+        sourceRefHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        sourceRefEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         verseAudio: { $ref: '#/components/schemas/AudioTrack' }
-        reflectionHi: { type: string }
-        reflectionEn: { type: string }
-        practiceHi: { type: string }
-        practiceEn: { type: string }
+        reflectionHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,nonul,max=2000' }
+        reflectionEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,nonul,max=2000' }
+        practiceHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        practiceEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         practiceAudioHi: { $ref: '#/components/schemas/AudioTrack' }
         practiceAudioEn: { $ref: '#/components/schemas/AudioTrack' }
-        homeTaskHi: { type: string }
-        homeTaskEn: { type: string }
+        homeTaskHi:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
+        homeTaskEn:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,nonul,max=2000' }
         questions:
           type: array
           items: { $ref: '#/components/schemas/Question' }
+          x-oapi-codegen-extra-tags: { validate: 'min=3,max=5,unique=ID,dive' }
     Booklet:
       type: object
-      description: The questions of the published lessons of a stage and its booklet-only questions,
-        ordered by topic.
+      description: The questions of the published lessons of a stage and its booklet-only questions, ordered by topic.
       required: [questions]
       properties:
         questions:
@@ -1246,38 +1587,66 @@ components:
           items: { $ref: '#/components/schemas/Question' }
     LessonProgress:
       type: object
-      description:
-        Merged on write. stepReached follows the latest updatedAt; quizScore, sayItBest and
-        verseReviewedOn keep their maximum, and completedAt its minimum. Instants are capped at the
-        server time.
+      description: Merged on write. stepReached follows the latest updatedAt; quizScore, sayItBest and verseReviewedOn keep their maximum, and completedAt its minimum. Instants are capped at the server time.
       required: [childId, lessonId, stepReached, quizScore, sayItBest, updatedAt]
       properties:
-        childId: { type: string, format: uuid }
-        lessonId: { type: string, format: uuid }
-        stepReached: { type: integer, minimum: 1, maximum: 5 }
+        childId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
+        lessonId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
+        stepReached:
+          type: integer
+          minimum: 1
+          maximum: 5
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=5' }
         completedAt: { type: string, format: date-time }
-        quizScore: { type: integer, minimum: 0, maximum: 100 }
-        sayItBest: { type: integer, minimum: 0, maximum: 100 }
+        quizScore:
+          type: integer
+          minimum: 0
+          maximum: 100
+          x-go-type: '*int'
+          x-oapi-codegen-extra-tags: { validate: 'required,min=0,max=100' }
+        sayItBest:
+          type: integer
+          minimum: 0
+          maximum: 100
+          x-go-type: '*int'
+          x-oapi-codegen-extra-tags: { validate: 'required,min=0,max=100' }
         verseReviewedOn: { type: string, format: date }
-        updatedAt: { type: string, format: date-time }
+        updatedAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags: { validate: required }
     HomeTaskState:
       type: string
       enum: [pending, confirmed]
       description: Expiry is computed from the dates and never stored.
     HomeTaskInput:
       type: object
-      description: Identified by childId, lessonId and createdAt. confirmed is final and keeps the
-        earliest confirmedAt, which must be before the end of the seventh day after createdAt in
-        some time zone.
+      description: Identified by childId, lessonId and createdAt. confirmed is final and keeps the earliest confirmedAt, which must be before the end of the seventh day after createdAt in some time zone.
       required: [childId, lessonId, createdAt, state]
       properties:
-        childId: { type: string, format: uuid }
-        lessonId: { type: string, format: uuid }
+        childId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
+        lessonId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
         createdAt:
           type: string
           format: date
           description: The local date of the resolve.
-        state: { $ref: '#/components/schemas/HomeTaskState' }
+          x-oapi-codegen-extra-tags: { validate: required }
+        state:
+          allOf:
+            - { $ref: '#/components/schemas/HomeTaskState' }
+          x-oapi-codegen-extra-tags: { validate: oneof=pending confirmed }
         confirmedAt: { type: string, format: date-time }
     HomeTask:
       type: object
@@ -1309,7 +1678,10 @@ components:
       description: 'Merged on write: earnedAt keeps its minimum, and isRevealed stays true.'
       required: [earnedAt, isRevealed]
       properties:
-        earnedAt: { type: string, format: date-time }
+        earnedAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags: { validate: required }
         isRevealed: { type: boolean }
     ChildCard:
       type: object
@@ -1343,16 +1715,26 @@ components:
       type: object
       required: [id, name, classNumber]
       properties:
-        id: { type: string, format: uuid }
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
         name:
           type: string
           description: Normalized like a display name, 1 to 40 characters.
-        classNumber: { type: integer, minimum: 1, maximum: 12 }
+          x-oapi-codegen-extra-tags: { validate: max=1000 }
+        classNumber:
+          type: integer
+          minimum: 1
+          maximum: 12
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=12' }
     ClassUpdate:
       type: object
       required: [name]
       properties:
-        name: { type: string }
+        name:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: max=1000 }
     SchoolClass:
       type: object
       required: [id, name, classNumber, code, memberCount]
@@ -1376,7 +1758,11 @@ components:
         code:
           type: string
           description: Case and white space are ignored. Any other mismatch is class_code_not_found.
-        childId: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { validate: max=100 }
+        childId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
     JoinedClass:
       type: object
       required: [id, name, classNumber]
@@ -1403,14 +1789,19 @@ components:
       type: object
       required: [id, topicIds, date]
       properties:
-        id: { type: string, format: uuid }
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
         topicIds:
           type: array
           items: { type: integer, minimum: 1, maximum: 8 }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=8,unique,dive,min=1,max=8' }
         date:
           type: string
           format: date
           description: A date in Asia/Kolkata, from today to 60 days ahead. A class has one contest per date.
+          x-oapi-codegen-extra-tags: { validate: required }
     ClassContest:
       type: object
       required: [id, date, startsAt, endsAt, state, topicIds, questionCount, entryCount]
@@ -1492,10 +1883,7 @@ components:
         contests:
           type: array
           items: { $ref: '#/components/schemas/Contest' }
-          description:
-            Ordered by start. The daily contests of the dates that are current in some time zone;
-            and for the monthly kind, the yearly kind and each joined class, the latest closed
-            contest, the open ones and the next scheduled one.
+          description: Ordered by start. The daily contests of the dates that are current in some time zone; and for the monthly kind, the yearly kind and each joined class, the latest closed contest, the open ones and the next scheduled one.
         classes:
           type: array
           items: { $ref: '#/components/schemas/JoinedClass' }
@@ -1521,7 +1909,10 @@ components:
       type: object
       required: [childId]
       properties:
-        childId: { type: string, format: uuid }
+        childId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
     ContestQuestion:
       type: object
       required: [id, promptHi, promptEn, options]
@@ -1550,17 +1941,27 @@ components:
       type: object
       required: [childId, answers, durationMs]
       properties:
-        childId: { type: string, format: uuid }
+        childId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
         answers:
           type: array
           items: { type: integer, minimum: -1, maximum: 3 }
           description: One option index per question, or -1 for no answer.
-        durationMs: { type: integer, minimum: 0, maximum: 86400000 }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=50,dive,min=-1,max=3' }
+        durationMs:
+          type: integer
+          minimum: 0
+          maximum: 86400000
+          x-go-type: '*int'
+          x-oapi-codegen-extra-tags: { validate: 'required,min=0,max=86400000' }
         utcOffsetMinutes:
           type: integer
           minimum: -720
           maximum: 840
           description: Decides the local date of a daily entry. The default is 330.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=-720,max=840' }
     ContestEntry:
       type: object
       required: [contestId, childId, kind, date, score, questionCount, durationMs, submittedAt]
@@ -1583,9 +1984,7 @@ components:
         rank: { type: integer }
         entrantId:
           type: string
-          description:
-            Identifies the row within this contest without revealing the child id. It is the first
-            16 hex digits of the SHA-256 of "<contestId>:<childId>".
+          description: Identifies the row within this contest without revealing the child id. It is the first 16 hex digits of the SHA-256 of "<contestId>:<childId>".
         avatar: { $ref: '#/components/schemas/Avatar' }
         classNumber: { type: integer }
         score: { type: integer }
@@ -1647,3 +2046,65 @@ components:
         certificates:
           type: array
           items: { $ref: '#/components/schemas/Certificate' }
+    LessonPublication:
+      type: object
+      description: Each media file must have been uploaded; only its sha256 is read. The server assigns the version.
+      required: [lesson, isPublished]
+      properties:
+        lesson: { $ref: '#/components/schemas/Lesson' }
+        isPublished:
+          type: boolean
+          x-go-type: '*bool'
+          x-oapi-codegen-extra-tags: { validate: required }
+    QuestionBank:
+      type: object
+      description: The questions of a stage that belong to no lesson. contestQuestions appear only in national contests.
+      required: [bookletQuestions, contestQuestions]
+      properties:
+        bookletQuestions:
+          type: array
+          items: { $ref: '#/components/schemas/Question' }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=1000,unique=ID,dive' }
+        contestQuestions:
+          type: array
+          items: { $ref: '#/components/schemas/Question' }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=1000,unique=ID,dive' }
+    PublishResult:
+      type: object
+      required: [version, hasChanged]
+      properties:
+        version: { type: integer }
+        hasChanged: { type: boolean }
+    NationalContestInput:
+      type: object
+      required: [id, kind, stage, startsAt, endsAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: required }
+        kind:
+          allOf:
+            - { $ref: '#/components/schemas/ContestKind' }
+          description: monthly or yearly.
+          x-oapi-codegen-extra-tags: { validate: oneof=monthly yearly }
+        stage:
+          allOf:
+            - { $ref: '#/components/schemas/Stage' }
+          x-oapi-codegen-extra-tags: { validate: oneof=shishu bal kishor tarun }
+        startsAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags: { validate: required }
+        endsAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags: { validate: required }
+    ContestExtension:
+      type: object
+      required: [endsAt]
+      properties:
+        endsAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags: { validate: required }

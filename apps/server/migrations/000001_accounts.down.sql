@@ -1,0 +1,1 @@
+DROP TABLE deleted_children, children, sessions, nonces, users;

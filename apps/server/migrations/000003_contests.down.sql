@@ -1,0 +1,1 @@
+DROP TABLE final_ranks, entries, attempts, registrations, contests, failed_joins, class_members, classes;

@@ -8,13 +8,14 @@ import {
   Lota,
   MealPlate,
   RotiPlate,
+  Towel,
   Umbrella,
   VegetableBasket,
   WaterDrop,
   cast,
   palette,
 } from '../kit';
-import { Cloth, gestures } from '../scenes/shishu/parts';
+import { gestures } from '../scenes/shishu/parts';
 
 export const kindnessChoices: Record<string, ReactElement> = {
   'help-friend': (
@@ -173,7 +174,7 @@ export const kindnessChoices: Record<string, ReactElement> = {
         pose="kneel"
         expression="happy"
         footwear="barefoot"
-        heldProp={<Cloth color={palette.indigo} />}
+        heldProp={<Towel y={-14} scale={0.6} color={palette.peacock} />}
       />
       <FoldedClothes x={180} scale={1.5} />
     </>

@@ -46,7 +46,7 @@ export const speechChoices: Record<string, ReactElement> = {
         gaze={[1, 0.6]}
         poseOverrides={{ leanAngle: 12 }}
       />
-      <Cat x={180} mirrored scale={1.15} />
+      <Cat x={160} mirrored scale={1.05} />
     </>
   ),
   'blame-other': (
@@ -110,10 +110,10 @@ export const speechChoices: Record<string, ReactElement> = {
       poseOverrides={{
         headAngle: 0,
         farArm: {
-          elbow: [90, -70],
-          wrist: [40, -138],
+          elbow: [80, -84],
+          wrist: [30, -160],
           hand: 'point',
-          wristAngle: 22,
+          wristAngle: 28,
           overlapStart: 0.4,
         },
       }}

@@ -48,7 +48,7 @@
     - hi: चिल्लाकर बुलाना
       en: Shout to call it
       picture: shout
-    - hi: पानी रखना
+    - hi: उसके लिए पानी रखना
       en: Put out water
       picture: water-birds
   correctIndex: 2
@@ -61,7 +61,7 @@
     hi: सहेली अपना खाना घर भूल आई। क्या करना ठीक है?
     en: Your friend left her lunch at home. What should you do?
   options:
-    - hi: खाना बाँटना
+    - hi: अपना खाना बाँटना
       en: Share your food
       picture: share-food
     - hi: अकेले खा लेना
@@ -102,8 +102,8 @@
     - hi: कहीं छिप जाना
       en: Hide somewhere
       picture: hide
-    - hi: नमस्ते करना
-      en: Say namaste
+    - hi: हाथ जोड़कर नमस्ते करना
+      en: Greet her with namaste
       picture: greet-teacher
     - hi: बातें करते रहना
       en: Keep on chatting
@@ -156,8 +156,8 @@
     hi: तुम्हारी मीनार बनते-बनते गिर गई। अब क्या करना ठीक है?
     en: Your tower fell before it was finished. What should you do?
   options:
-    - hi: फिर से बनाना
-      en: Build it again
+    - hi: मीनार फिर से बनाना
+      en: Build the tower again
       picture: build-blocks
     - hi: खिलौनों को लात मारना
       en: Kick the toys about
@@ -232,8 +232,8 @@
     hi: दाँत माँजते समय नल बह रहा है। क्या करना ठीक है?
     en: The tap is running while you brush. What should you do?
   options:
-    - hi: नल बंद करना
-      en: Turn off the tap
+    - hi: जाकर नल बंद करना
+      en: Go and turn off the tap
       picture: close-tap
     - hi: बहता छोड़ देना
       en: Leave it running
@@ -273,7 +273,7 @@
     - hi: बातें करते रहना
       en: Keep on chatting
       picture: chat
-    - hi: सीधे खड़े होना
+    - hi: सावधान खड़े होना
       en: Stand up straight
       picture: stand-straight
     - hi: नाचने लगना

@@ -48,8 +48,8 @@
     - hi: चुप रह जाना
       en: Say nothing at all
       picture: stay-silent
-    - hi: उन्हें लौटा देना
-      en: Give it back
+    - hi: उन्हें बटुआ लौटा देना
+      en: Give the purse back to her
       picture: return-purse
   correctIndex: 2
   explanation:
@@ -61,8 +61,8 @@
     hi: “सत्यं वद, धर्मं चर।” दूध गिरने का सच बता दिया। अब सही काम क्या है?
     en: “Satyam vada, dharmam chara.” You owned up to spilling milk. What is right next?
   options:
-    - hi: फ़र्श पोंछना
-      en: Wipe the floor
+    - hi: फ़र्श पोंछ देना
+      en: Wipe the floor clean
       picture: wipe-floor
     - hi: वहाँ से भाग जाना
       en: Run away
@@ -84,7 +84,7 @@
       en: Laugh at him
       picture: laugh-at-friend
     - hi: गलती मान लेना
-      en: Own up
+      en: Say that you did it
       picture: admit-mistake
     - hi: कहीं छिप जाना
       en: Hide somewhere
@@ -99,8 +99,8 @@
     hi: छोटा बच्चा फिसलकर रो रहा है। दया किसमें है?
     en: A small boy slips and cries. Which is the kind thing to do?
   options:
-    - hi: हाथ देकर उठाना
-      en: Help him up
+    - hi: हाथ देकर उसे उठाना
+      en: Stop and help him up
       picture: help-friend
     - hi: आगे बढ़ जाना
       en: Just walk on
@@ -157,7 +157,7 @@
     en: Nobody has picked one boy for their team. What should you do?
   options:
     - hi: खेल में बुलाना
-      en: Ask him to play
+      en: Ask him to come and play
       picture: invite-to-play
     - hi: उसे देखकर हँसना
       en: Point and laugh
@@ -197,8 +197,8 @@
     - hi: खिलौना माँगना
       en: Ask for a toy
       picture: demand-toy
-    - hi: नमस्ते करना
-      en: Say namaste
+    - hi: हाथ जोड़कर नमस्ते करना
+      en: Greet her with namaste
       picture: greet-grandmother
     - hi: फ़ोन चलाते रहना
       en: Play on the phone
@@ -238,8 +238,8 @@
     - hi: बैठे रहना
       en: Just keep sitting
       picture: stay-seated
-    - hi: पानी लाकर देना
-      en: Bring water
+    - hi: उन्हें पानी लाकर देना
+      en: Bring him some water
       picture: bring-water
   correctIndex: 2
   explanation:
@@ -271,7 +271,7 @@
     en: Mother has brought in the clean washing. How can you help?
   options:
     - hi: कपड़े तह करना
-      en: Fold the clothes
+      en: Help fold the clothes
       picture: fold-clothes
     - hi: उनसे हाथ पोंछना
       en: Wipe your hands on it
@@ -296,7 +296,7 @@
       en: Wipe hands on clothes
       picture: wipe-on-shirt
     - hi: साबुन से हाथ धोना
-      en: Wash with soap
+      en: Wash your hands with soap
       picture: wash-hands
   correctIndex: 2
   explanation:
@@ -305,18 +305,18 @@
 - key: c17
   topicId: 4
   prompt:
-    hi: नहाने के बाद बदन पर क्या होना चाहिए?
-    en: What should go on your body after a bath?
+    hi: नहाने के बाद क्या पहनना चाहिए?
+    en: What should you wear after a bath?
   options:
-    - hi: कल के मैले कपड़े
-      en: Yesterday’s muddy clothes
+    - hi: मैले कपड़े
+      en: Muddy clothes
       picture: wipe-on-shirt
-    - hi: साफ़ कपड़े
-      en: Clean clothes
+    - hi: धुले हुए साफ़ कपड़े
+      en: Fresh, clean clothes
       picture: clothes
-    - hi: साबुन का झाग
-      en: Leftover soap foam
-      picture: soap
+    - hi: खेल में भीगे कपड़े
+      en: Wet play clothes
+      picture: splash-water
   correctIndex: 1
   explanation:
     hi: साफ़ शरीर पर साफ़ कपड़े पहनते हैं।
@@ -327,8 +327,8 @@
     hi: रात हो गई है। सुबह स्कूल है। क्या करना ठीक है?
     en: It is late at night. There is school tomorrow. What should you do?
   options:
-    - hi: सो जाना
-      en: Go to sleep
+    - hi: समय पर सो जाना
+      en: Go to sleep on time
       picture: sleep
     - hi: टीवी देखते रहना
       en: Keep watching television
@@ -482,8 +482,8 @@
     - hi: खिलौनों को लात मारना
       en: Kick the toys about
       picture: kick-blocks
-    - hi: लंबी साँस लेना
-      en: Breathe slowly
+    - hi: रुककर लंबी साँस लेना
+      en: Stop and breathe slowly
       picture: breathe
     - hi: साथी को दोष देना
       en: Blame your partner
@@ -505,7 +505,7 @@
       en: Sit and cry in the shop
       picture: cry
     - hi: अपने खिलौने से खेलना
-      en: Enjoy your own toy
+      en: Enjoy the toy you have
       picture: enjoy-toy
   correctIndex: 2
   explanation:
@@ -537,7 +537,7 @@
     en: Someone steps on your foot by mistake. What should you do?
   options:
     - hi: शांति से बताना
-      en: Tell them calmly
+      en: Tell them in a calm voice
       picture: speak-gently
     - hi: उसे धक्का देना
       en: Push them right back
@@ -599,8 +599,8 @@
     - hi: खेलने भाग जाना
       en: Run off to play
       picture: run-away
-    - hi: नल बंद करना
-      en: Turn off the tap
+    - hi: जाकर नल बंद करना
+      en: Go and turn off the tap
       picture: close-tap
   correctIndex: 2
   explanation:
@@ -657,7 +657,7 @@
       en: Hide it behind a rock
       picture: stones
     - hi: कूड़ेदान में डालना
-      en: Put it in the bin
+      en: Put it in the dustbin
       picture: use-dustbin
   correctIndex: 2
   explanation:
@@ -732,8 +732,8 @@
     - hi: उस पर हँसना
       en: Point and laugh
       picture: laugh-at-friend
-    - hi: उसके साथ चलना
-      en: Walk with him
+    - hi: रुककर उसके साथ चलना
+      en: Wait and walk with him
       picture: walk-together
   correctIndex: 2
   explanation:

@@ -59,7 +59,7 @@ questions:
         en: Wipe hands on clothes
         picture: wipe-on-shirt
       - hi: साबुन से हाथ धोना
-        en: Wash with soap
+        en: Wash your hands with soap
         picture: wash-hands
       - hi: झट से खाना खाना
         en: Eat straight away

@@ -105,8 +105,8 @@ questions:
       hi: सुबह घड़ी बजी। आज स्कूल है। क्या करना ठीक है?
       en: The alarm rings on a school morning. What should you do?
     options:
-      - hi: उठ जाना
-        en: Get up
+      - hi: बिस्तर से उठ जाना
+        en: Get up out of bed
         picture: wake-up
       - hi: फिर सो जाना
         en: Go back to sleep

@@ -72,8 +72,8 @@ questions:
       - hi: कहीं छिप जाना
         en: Hide somewhere
         picture: hide
-      - hi: नहाना
-        en: Have a bath
+      - hi: अच्छे से नहाना
+        en: Have a good bath
         picture: bathe
     correctIndex: 2
     explanation:

@@ -58,8 +58,8 @@ questions:
       - hi: जाल में पकड़ना
         en: Catch it in a net
         picture: catch-butterfly
-      - hi: बैठकर देखना
-        en: Sit and watch it
+      - hi: चुपचाप बैठकर देखना
+        en: Sit quietly and watch it
         picture: watch-butterfly
       - hi: चिल्लाकर उड़ाना
         en: Scare it with a shout
@@ -97,7 +97,7 @@ questions:
       - hi: उस पर पानी उछालना
         en: Splash water on it
         picture: splash-water
-      - hi: बचकर निकलना
+      - hi: उससे बचकर निकलना
         en: Walk around it
         picture: spare-ants
     correctIndex: 2

@@ -91,8 +91,8 @@ questions:
       hi: गर्मी में तुम्हारा पिल्ला हाँफ रहा है। क्या करना ठीक है?
       en: Your puppy is panting in the heat. What should you do?
     options:
-      - hi: पानी पिलाना
-        en: Give it water
+      - hi: उसे पानी पिलाना
+        en: Give it some water
         picture: water-puppy
       - hi: डाँटकर भगाना
         en: Shoo it away

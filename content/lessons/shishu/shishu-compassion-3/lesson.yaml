@@ -66,7 +66,7 @@ questions:
         en: Chat with the others
         picture: chat
       - hi: खेल में बुलाए
-        en: Ask him to play
+        en: Ask him to come and play
         picture: invite-to-play
     correctIndex: 2
     explanation:
@@ -95,8 +95,8 @@ questions:
       hi: खेलते-खेलते एक बच्चा गिर गया। क्या करना ठीक है?
       en: A boy falls down while playing. What should you do?
     options:
-      - hi: हाथ देकर उठाना
-        en: Help him up
+      - hi: हाथ देकर उसे उठाना
+        en: Stop and help him up
         picture: help-friend
       - hi: उसे देखकर हँसना
         en: Point and laugh

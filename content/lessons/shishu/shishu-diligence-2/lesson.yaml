@@ -72,8 +72,8 @@ questions:
       - hi: घर में टीवी देखना
         en: Watch television instead
         picture: watch-tv
-      - hi: फिर से चलाना
-        en: Ride again
+      - hi: साइकिल फिर से चलाना
+        en: Get on and ride again
         picture: cycle
     correctIndex: 2
     explanation:

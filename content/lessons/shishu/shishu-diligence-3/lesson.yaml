@@ -66,7 +66,7 @@ questions:
       en: Nima cannot tie her laces. What will help her learn?
     options:
       - hi: शिक्षक से पूछना
-        en: Ask a teacher
+        en: Ask a teacher to show her
         picture: ask-teacher
       - hi: बैठकर राह देखना
         en: Sit and wait for help
@@ -105,7 +105,7 @@ questions:
         en: Leave it to Mother
         picture: leave-to-mother
       - hi: खुद बस्ता लगाना
-        en: Pack it yourself
+        en: Pack it by yourself
         picture: pack-bag
       - hi: फ़ोन चलाते रहना
         en: Play on the phone

@@ -98,7 +98,7 @@ questions:
       en: You ate a banana in the park. What do you do with the peel?
     options:
       - hi: कूड़ेदान में डालना
-        en: Put it in the bin
+        en: Put it in the dustbin
         picture: use-dustbin
       - hi: रास्ते में गिरा देना
         en: Drop it on the path

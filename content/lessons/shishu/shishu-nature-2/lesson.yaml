@@ -62,8 +62,8 @@ questions:
       - hi: पत्ते नोचना
         en: Pull off the leaves
         picture: pluck-leaves
-      - hi: पानी देना
-        en: Water it
+      - hi: उसे रोज़ पानी देना
+        en: Water it every day
         picture: water-plant
       - hi: लड्डू देना
         en: Give it laddus

@@ -66,8 +66,8 @@ questions:
       - hi: बहता छोड़ देना
         en: Leave it running
         picture: leave-tap
-      - hi: नल बंद करना
-        en: Turn off the tap
+      - hi: जाकर नल बंद करना
+        en: Go and turn off the tap
         picture: close-tap
       - hi: पानी में छप-छप करना
         en: Splash in the water

@@ -108,8 +108,8 @@ questions:
       - hi: तेज़ टीवी चलाना
         en: Turn up the television
         picture: watch-tv
-      - hi: चुपचाप पढ़ना
-        en: Read quietly
+      - hi: चुपचाप किताब पढ़ना
+        en: Sit and read a book quietly
         picture: read
     correctIndex: 2
     explanation:

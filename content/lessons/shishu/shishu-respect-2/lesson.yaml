@@ -55,8 +55,8 @@ questions:
       - hi: बिना बोले भाग जाए
         en: Run off without a word
         picture: run-away
-      - hi: धन्यवाद कहे
-        en: Thank her
+      - hi: मैडम को धन्यवाद कहे
+        en: Say thank you to her
         picture: greet-teacher
       - hi: इनाम की ज़िद करे
         en: Demand a prize
@@ -94,8 +94,8 @@ questions:
       - hi: दोस्त से बतियाना
         en: Chat with a friend
         picture: chat
-      - hi: हाथ उठाना
-        en: Raise your hand
+      - hi: हाथ उठाकर रुकना
+        en: Raise your hand and wait
         picture: ask-teacher
     correctIndex: 2
     explanation:

@@ -56,7 +56,7 @@ questions:
       en: Lasya’s Amma is tired, and the washing is waiting. What would help?
     options:
       - hi: कपड़े तह करना
-        en: Fold the clothes
+        en: Help fold the clothes
         picture: fold-clothes
       - hi: टीवी देखते रहना
         en: Keep watching television
@@ -95,7 +95,7 @@ questions:
         en: Leave them lying about
         picture: leave-toys
       - hi: खिलौने समेटना
-        en: Put the toys away
+        en: Put all the toys away
         picture: tidy-toys
       - hi: बाहर भाग जाना
         en: Run outside

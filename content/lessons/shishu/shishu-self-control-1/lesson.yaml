@@ -58,8 +58,8 @@ questions:
       - hi: खिलौनों को लात मारना
         en: Kick the toys about
         picture: kick-blocks
-      - hi: लंबी साँस लेना
-        en: Breathe slowly
+      - hi: रुककर लंबी साँस लेना
+        en: Stop and breathe slowly
         picture: breathe
       - hi: ज़ोर से चिल्लाना
         en: Shout loudly

@@ -95,8 +95,8 @@ questions:
       hi: बहुत देर टीवी देखकर आँखें थक गईं। अब क्या करना ठीक है?
       en: Your eyes are tired from too much television. What should you do?
     options:
-      - hi: बाहर खेलना
-        en: Play outside
+      - hi: बाहर जाकर खेलना
+        en: Go and play outside
         picture: cycle
       - hi: थोड़ा और देखना
         en: Watch a bit more

@@ -102,7 +102,7 @@ questions:
         en: Break your old toy
         picture: kick-blocks
       - hi: अपने खिलौने से खेलना
-        en: Enjoy your own toy
+        en: Enjoy the toy you have
         picture: enjoy-toy
     correctIndex: 2
     explanation:

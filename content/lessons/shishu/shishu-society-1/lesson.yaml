@@ -66,7 +66,7 @@ questions:
         en: Chat with an old friend
         picture: chat
       - hi: मिल-बाँटकर खाए
-        en: Share lunch
+        en: Share lunch with her
         picture: share-food
     correctIndex: 2
     explanation:
@@ -98,8 +98,8 @@ questions:
       - hi: अकेले छाता लगाना
         en: Keep it to yourself
         picture: keep-umbrella
-      - hi: छाते में बुलाना
-        en: Share it
+      - hi: उसे छाते में बुला लेना
+        en: Share your umbrella
         picture: share-umbrella
       - hi: दौड़कर घर जाना
         en: Run off home

@@ -65,8 +65,8 @@ questions:
       - hi: और तेज़ भागना
         en: Run even faster
         picture: run-away
-      - hi: कदम मिलाना
-        en: Step together
+      - hi: कदम से कदम मिलाना
+        en: Step in time together
         picture: walk-together
       - hi: साथी को दोष देना
         en: Blame each other
@@ -78,7 +78,7 @@ questions:
   - key: q2
     prompt:
       hi: “सं गच्छध्वम्” कैसे चलने को कहता है?
-      en: How does “Sam gacchadhvam” ask us to walk?
+      en: How does “Sangacchadhvam” ask us to walk?
     options:
       - hi: साथी को छोड़कर
         en: Leaving a friend behind
@@ -98,8 +98,8 @@ questions:
       hi: पूरी कक्षा को बस में चढ़ना है। क्या करना ठीक है?
       en: The whole class has to get on the bus. What should you do?
     options:
-      - hi: कतार में लगना
-        en: Wait in line
+      - hi: कतार में लगकर चढ़ना
+        en: Wait for your turn in line
         picture: wait-in-line
       - hi: धक्का देकर आगे जाना
         en: Push to the front

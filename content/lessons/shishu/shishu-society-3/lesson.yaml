@@ -110,8 +110,8 @@ questions:
       - hi: हाथ में छींककर पोंछना
         en: Sneeze in your hand and wipe it
         picture: wipe-on-shirt
-      - hi: रूमाल लगाना
-        en: Use a hanky
+      - hi: मुँह पर रूमाल लगाना
+        en: Cover up with a hanky
         picture: cover-sneeze
     correctIndex: 2
     explanation:

@@ -98,7 +98,7 @@ questions:
       en: You broke a pot. Nobody saw. What should you do?
     options:
       - hi: माँ को बता देना
-        en: Tell Mother
+        en: Go and tell Mother
         picture: admit-mistake
       - hi: बहन का नाम लगाना
         en: Blame your sister

@@ -108,8 +108,8 @@ questions:
       - hi: लेकर छिप जाना
         en: Go and hide with it
         picture: hide
-      - hi: उन्हें लौटा देना
-        en: Give it back
+      - hi: उन्हें बटुआ लौटा देना
+        en: Give the purse back to her
         picture: return-purse
     correctIndex: 2
     explanation:

@@ -99,7 +99,7 @@ questions:
         en: Snatch it away
         picture: snatch-toy
       - hi: प्यार से माँगना
-        en: Ask nicely
+        en: Ask for it nicely
         picture: speak-gently
       - hi: बैठकर रोते रहना
         en: Sit and cry

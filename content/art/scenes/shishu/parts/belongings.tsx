@@ -123,7 +123,7 @@ export function BirthdayCake(placement: Placement) {
       <Shaded d={buildRectPath(-80, -104, 160, 84, 16)} fill={palette.rose}>
         <path d={`M-80 -104H80V-76${repeatPath(5, () => 'q-16 26 -32 0')}Z`} fill={palette.cream} />
       </Shaded>
-      {[-44, 0, 44].map((x) => (
+      {[-60, -36, -12, 12, 36, 60].map((x) => (
         <Group key={x} x={x} y={-100}>
           <Stroke d="M0 0V-32" color={palette.peacock} width={9} />
           <path d="M0 -68Q18 -42 0 -38Q-18 -42 0 -68Z" fill={palette.saffron} />

@@ -1,6 +1,6 @@
 import { cast, palette, type Character } from '../../../kit';
 
-/** Characters that appear in more than one picture. */
+/** Children of the Shishu stories that are not in the kit. */
 export const storyCast = {
   aarav: {
     body: 'smallChild',

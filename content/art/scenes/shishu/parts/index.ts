@@ -2,3 +2,5 @@ export * from './belongings';
 export * from './characters';
 export * from './poses';
 export * from './symbols';
+export * from './settings';
+export * from './WetPuppy';

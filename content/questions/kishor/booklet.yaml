@@ -8,7 +8,7 @@
       en: Deceiving with true words
     - hi: पूरा और साफ़ सच
       en: The plain and complete truth
-    - hi: याददाश्त की एक भूल
+    - hi: याददाश्त की एक छोटी-सी, अनजानी भूल
       en: An honest slip of memory
     - hi: घरवालों की अपनी गलती
       en: Your family’s own mistake
@@ -22,7 +22,7 @@
     hi: तुमने ग्रुप में लिखा कि कल छुट्टी है। ख़बर गलत निकली। अब क्या करना चाहिए?
     en: You told the class group that tomorrow is a holiday. It turns out to be false. What should you do?
   options:
-    - hi: संदेश चुपचाप मिटा देना
+    - hi: किसी को बताए बिना संदेश मिटा देना
       en: Quietly delete your message
     - hi: केवल पक्के दोस्तों को बताना
       en: Tell only your closest friends

@@ -184,7 +184,7 @@
     hi: दादी तीसरी बार वीडियो कॉल करना पूछ रही हैं। आदर किसमें है?
     en: Grandmother asks for the third time how to make a video call. What shows respect?
   options:
-    - hi: फ़ोन छीनकर ख़ुद लगा देना
+    - hi: उनसे फ़ोन छीनकर कॉल ख़ुद लगा देना
       en: Grabbing the phone and doing it
     - hi: कहना कि यह उनके बस का नहीं
       en: Saying that it is too hard for her
@@ -440,7 +440,7 @@
       en: Have your mother pack your bag
     - hi: रात को समय-सारणी से बस्ता लगाना
       en: Pack by the timetable each night
-    - hi: घर फ़ोन करके कॉपी मँगवाना
+    - hi: हर बार घर फ़ोन करके कॉपी मँगवा लेना
       en: Phone home to have it brought
     - hi: दोस्त से रोज़ पन्ने माँगना
       en: Borrow pages from a friend daily
@@ -598,7 +598,7 @@
     hi: पूजा के फूल प्लास्टिक की थैली में रखे हैं। नदी का सच्चा आदर किसमें है?
     en: Flowers from a prayer are in a plastic bag. What truly honours the river?
   options:
-    - hi: थैली समेत नदी में बहा देना
+    - hi: उन्हें थैली समेत बीच धारा में बहा देना
       en: Float them away in the bag
     - hi: फूलों की खाद बनाना, थैली अलग रखना
       en: Compost them and keep the bag out

@@ -22,7 +22,7 @@ story:
 
     तीन अंक कटे। फिर मैडम ने पूछा, “तो अब?” रेवा ने पूछा, “आप इतवार को ख़ाली हैं?”
 
-    बारह बच्चों ने आने को कहा था। कोई नहीं आया। रेवा और मैडम ने दस्ताने पहनकर सूखी सीढ़ियों से दो टोकरी प्लास्टिक उठाया। अगले इतवार उतना ही फिर पड़ा था। चौथे इतवार वे पाँच थे, और चाय वाले ने अपने ठेले के पास कूड़ेदान रख लिया था।
+    बारह बच्चों ने आने को कहा था। कोई नहीं आया। रेवा और मैडम ने लंबे चिमटों से सूखी सीढ़ियों पर पड़ा दो टोकरी प्लास्टिक उठाया। अगले इतवार उतना ही फिर पड़ा था। चौथे इतवार वे पाँच थे, और चाय वाले ने अपने ठेले के पास कूड़ेदान रख लिया था।
 
     रेवा ने पुरानी कॉपी निकाली और दूसरे कॉलम में लिखा, “चार इतवार।”
   en: |-
@@ -40,7 +40,7 @@ story:
 
     It cost her three marks. “So what now?” the teacher asked. Reva said, “Are you free on Sunday?”
 
-    Twelve classmates promised to come. None did. Wearing gloves, the two of them cleared two baskets of plastic from the dry steps. Next Sunday there was just as much again. By the fourth, there were five pickers, and the tea seller had put out a bin.
+    Twelve classmates promised to come. None did. With long tongs, the two of them cleared two baskets of plastic from the dry steps. Next Sunday there was just as much again. By the fourth, there were five pickers, and the tea seller had put out a bin.
 
     Reva found her old project and wrote in the second column, “Four Sundays.”
 verse:

@@ -127,7 +127,7 @@ questions:
       - hi: निबंध उन्हीं ने लिखकर दिया था
         en: She had written the essay for her
       - hi: पहला अक्षर उन्हीं ने सिखाया था
-        en: She had taught her first letter
+        en: She had taught Sukmati her first letter
       - hi: वे प्रतियोगिता की निर्णायक थीं
         en: She had been one of the judges
       - hi: उन्होंने ट्रॉफ़ी देखने को माँगी थी

@@ -112,7 +112,7 @@ questions:
         en: Phone face down beside the book
       - hi: हर पन्ने के बाद एक वीडियो देखना
         en: A short video after every page
-      - hi: फ़ोन दूर रखकर थोड़ा-थोड़ा समय बढ़ाना
+      - hi: फ़ोन दूर रखकर धीरे-धीरे बढ़ना
         en: Phone away, and building up slowly
     correctIndex: 3
     explanation:

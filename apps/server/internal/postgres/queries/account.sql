@@ -17,7 +17,7 @@ RETURNING *;
 SELECT * FROM users WHERE id = $1;
 
 -- name: LockUser :one
-SELECT * FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE;
+SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: UpdateUser :exec
 UPDATE users SET role = $2, ui_language = $3, consent_version = $4, consented_at = $5 WHERE id = $1;

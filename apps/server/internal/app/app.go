@@ -1,0 +1,104 @@
+// Package app connects the services to their dependencies, for production and for development.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"time"
+
+	"sankalp.org/server/internal/account"
+	"sankalp.org/server/internal/child"
+	"sankalp.org/server/internal/content"
+	"sankalp.org/server/internal/httpapi"
+	"sankalp.org/server/internal/jobs"
+	"sankalp.org/server/internal/mail"
+	"sankalp.org/server/internal/media"
+	"sankalp.org/server/internal/progress"
+)
+
+// Store is the union of the domain packages' stores.
+type Store interface {
+	account.Store
+	child.Store
+	content.Store
+	progress.Store
+	Ping(ctx context.Context) error
+}
+
+// Settings is the configuration that does not locate a dependency.
+type Settings struct {
+	TokenSecret      string `env:"TOKEN_SECRET,notEmpty"`
+	EncryptionSecret string `env:"ENCRYPTION_SECRET,notEmpty"`
+	MediaSecret      string `env:"MEDIA_SECRET,notEmpty"`
+	MediaDirectory   string `env:"MEDIA_DIRECTORY,notEmpty"`
+	ContactEmail     string `env:"CONTACT_EMAIL,notEmpty"`
+	Limits           httpapi.Limits
+}
+
+// Dependencies is what an entry point hands in.
+type Dependencies struct {
+	Store  Store
+	Apple  account.Apple
+	Mailer mail.Sender
+	Logger *slog.Logger
+	// Now returns the time in UTC.
+	Now func() time.Time
+}
+
+// App is one replica.
+type App struct {
+	*httpapi.Server
+	Tokens *account.Tokens
+}
+
+// GetSystemTime is the production clock, at the precision that clients keep.
+func GetSystemTime() time.Time {
+	return time.Now().UTC().Truncate(time.Millisecond)
+}
+
+// New builds the services. It starts nothing.
+func New(settings Settings, dependencies Dependencies) (*App, error) {
+	store, now := dependencies.Store, dependencies.Now
+	tokens, err := account.NewTokens(settings.TokenSecret, settings.EncryptionSecret, now)
+	if err != nil {
+		return nil, err
+	}
+	mediaFiles, err := media.NewDirectory(settings.MediaDirectory)
+	if err != nil {
+		return nil, err
+	}
+	signer := media.NewSigner(settings.MediaSecret, now)
+	children := child.NewService(store, now)
+	contentService := content.NewService(store, mediaFiles, signer)
+	server := &httpapi.Server{
+		Accounts:     account.NewService(store, dependencies.Apple, dependencies.Mailer, tokens, now),
+		Children:     children,
+		Content:      contentService,
+		Progress:     progress.NewService(store, children, contentService, now),
+		MediaFiles:   mediaFiles,
+		Signer:       signer,
+		PingDatabase: store.Ping,
+		ContactEmail: settings.ContactEmail,
+		Limits:       settings.Limits,
+		Logger:       dependencies.Logger,
+	}
+	return &App{Server: server, Tokens: tokens}, nil
+}
+
+// ListJobs returns the background work of a replica.
+func (a *App) ListJobs() []jobs.Job {
+	return []jobs.Job{
+		{Name: "account:purge", Interval: time.Minute, ListDue: a.Accounts.ListUserIDsToPurge, Run: a.Accounts.Purge},
+		jobs.NewPeriodicJob("credentials:expire", time.Hour, a.Accounts.DeleteExpiredCredentials),
+	}
+}
+
+// RunBackgroundWork runs the jobs and follows the other replicas, until ctx ends.
+func (a *App) RunBackgroundWork(ctx context.Context, redisURL string) error {
+	runner, err := jobs.NewRunner(redisURL, a.ListJobs(), a.Logger)
+	if err != nil {
+		return err
+	}
+	go a.Accounts.WatchDeletions(ctx, a.Logger)
+	return runner.Run(ctx)
+}

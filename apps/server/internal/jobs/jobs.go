@@ -1,0 +1,119 @@
+// Package jobs runs background work. PostgreSQL holds every deadline: cron finds what is due and
+// enqueues it in asynq, so losing Redis delays work and loses none.
+package jobs
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"github.com/robfig/cron/v3"
+)
+
+const (
+	taskTimeout = 2 * time.Minute
+	// While a task is unique, other replicas cannot enqueue it. A failed task is not retried by
+	// asynq: it is still due in PostgreSQL, and is enqueued again when this interval has passed.
+	uniqueInterval = taskTimeout
+	concurrency    = 4
+)
+
+// Job is one kind of background work.
+type Job struct {
+	Name     string
+	Interval time.Duration
+	// ListDue returns the ids of everything that is overdue.
+	ListDue func(ctx context.Context) ([]uuid.UUID, error)
+	// Run must be idempotent, since a task is delivered at least once.
+	Run func(ctx context.Context, id uuid.UUID) error
+}
+
+// NewPeriodicJob returns a Job that is always due.
+func NewPeriodicJob(name string, interval time.Duration, run func(ctx context.Context) error) Job {
+	return Job{
+		Name:     name,
+		Interval: interval,
+		ListDue:  func(context.Context) ([]uuid.UUID, error) { return []uuid.UUID{uuid.Nil}, nil },
+		Run:      func(ctx context.Context, _ uuid.UUID) error { return run(ctx) },
+	}
+}
+
+// Runner schedules and executes jobs. Every replica runs one.
+type Runner struct {
+	redis  asynq.RedisConnOpt
+	jobs   []Job
+	logger *slog.Logger
+}
+
+// NewRunner checks redisURL without connecting.
+func NewRunner(redisURL string, jobs []Job, logger *slog.Logger) (*Runner, error) {
+	redis, err := asynq.ParseRedisURI(redisURL)
+	if err != nil {
+		// The cause would repeat the URL with its password.
+		return nil, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL")
+	}
+	return &Runner{redis: redis, jobs: jobs, logger: logger}, nil
+}
+
+// Run works until ctx ends, and then waits for the running tasks.
+func (r *Runner) Run(ctx context.Context) error {
+	client := asynq.NewClient(r.redis)
+	defer client.Close()
+	mux := asynq.NewServeMux()
+	// SkipIfStillRunning would skip forever after a panic, so Recover is inside it.
+	cronLogger := cron.PrintfLogger(slog.NewLogLogger(r.logger.Handler(), slog.LevelError))
+	chain := cron.NewChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger))
+	scheduler := cron.New()
+	for _, job := range r.jobs {
+		mux.HandleFunc(job.Name, r.newHandler(job))
+		enqueue := chain.Then(cron.FuncJob(func() {
+			if err := enqueueDueTasks(ctx, client, job); err != nil && ctx.Err() == nil {
+				r.logger.WarnContext(ctx, "enqueue due tasks", "job", job.Name, "error", err)
+			}
+		}))
+		scheduler.Schedule(cron.Every(job.Interval), enqueue)
+		go enqueue.Run()
+	}
+
+	server := asynq.NewServer(r.redis, asynq.Config{Concurrency: concurrency, LogLevel: asynq.FatalLevel})
+	if err := server.Start(mux); err != nil {
+		return fmt.Errorf("start task server: %w", err)
+	}
+	scheduler.Start()
+	<-ctx.Done()
+	<-scheduler.Stop().Done()
+	server.Shutdown()
+	return nil
+}
+
+func (r *Runner) newHandler(job Job) asynq.HandlerFunc {
+	return func(ctx context.Context, task *asynq.Task) error {
+		id, err := uuid.ParseBytes(task.Payload())
+		if err == nil {
+			err = job.Run(ctx, id)
+		}
+		if err != nil {
+			r.logger.ErrorContext(ctx, "run task", "job", job.Name, "id", id, "error", err)
+		}
+		return err
+	}
+}
+
+func enqueueDueTasks(ctx context.Context, client *asynq.Client, job Job) error {
+	ids, err := job.ListDue(ctx)
+	if err != nil {
+		return fmt.Errorf("list due ids: %w", err)
+	}
+	for _, id := range ids {
+		task := asynq.NewTask(job.Name, []byte(id.String()))
+		_, err := client.EnqueueContext(ctx, task, asynq.Unique(uniqueInterval), asynq.Timeout(taskTimeout), asynq.MaxRetry(0))
+		if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
+			return fmt.Errorf("enqueue id %s: %w", id, err)
+		}
+	}
+	return nil
+}

@@ -1,0 +1,76 @@
+// Package mail sends plain-text mail over SMTP.
+package mail
+
+import (
+	"context"
+	"fmt"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+// Message is a plain-text mail to one recipient.
+type Message struct {
+	To      string
+	Subject string
+	Body    string
+}
+
+// Sender delivers a Message.
+type Sender interface {
+	Send(ctx context.Context, message Message) error
+}
+
+// Config locates the SMTP server.
+type Config struct {
+	Host     string `env:"SMTP_HOST,notEmpty"`
+	Port     int    `env:"SMTP_PORT" envDefault:"587"`
+	Username string `env:"SMTP_USERNAME"`
+	Password string `env:"SMTP_PASSWORD"`
+	// RequiresTLS is turned off only for a relay on the same host.
+	RequiresTLS bool   `env:"SMTP_REQUIRE_TLS" envDefault:"true"`
+	From        string `env:"MAIL_FROM,notEmpty"`
+}
+
+// SMTPSender is the production Sender.
+type SMTPSender struct {
+	client *gomail.Client
+	from   string
+}
+
+// NewSMTPSender checks config without connecting.
+func NewSMTPSender(config Config) (*SMTPSender, error) {
+	tlsPolicy := gomail.TLSMandatory
+	if !config.RequiresTLS {
+		tlsPolicy = gomail.NoTLS
+	}
+	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTLSPolicy(tlsPolicy)}
+	if config.Username != "" {
+		options = append(options,
+			gomail.WithSMTPAuth(gomail.SMTPAuthPlain),
+			gomail.WithUsername(config.Username),
+			gomail.WithPassword(config.Password),
+		)
+	}
+	client, err := gomail.NewClient(config.Host, options...)
+	if err != nil {
+		return nil, fmt.Errorf("create SMTP client: %w", err)
+	}
+	if err := gomail.NewMsg().From(config.From); err != nil {
+		return nil, fmt.Errorf("MAIL_FROM is invalid: %w", err)
+	}
+	return &SMTPSender{client: client, from: config.From}, nil
+}
+
+// Send delivers message over a new connection.
+func (s *SMTPSender) Send(ctx context.Context, message Message) error {
+	envelope := gomail.NewMsg()
+	if err := envelope.From(s.from); err != nil {
+		return fmt.Errorf("set sender: %w", err)
+	}
+	if err := envelope.To(message.To); err != nil {
+		return fmt.Errorf("set recipient: %w", err)
+	}
+	envelope.Subject(message.Subject)
+	envelope.SetBodyString(gomail.TypeTextPlain, message.Body)
+	return s.client.DialAndSendWithContext(ctx, envelope)
+}

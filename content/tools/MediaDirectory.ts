@@ -29,6 +29,8 @@ const manifestSchema = z.record(
 /** A directory of media files, with the manifest that tells generated files from recordings. */
 export class MediaDirectory {
   private constructor(
+    /** Relative to the content directory. */
+    readonly directory: string,
     readonly path: string,
     private readonly manifest: z.infer<typeof manifestSchema>,
   ) {}
@@ -43,7 +45,7 @@ export class MediaDirectory {
     const manifest = existsSync(join(contentDirectory, file))
       ? readYamlFile(contentDirectory, file, manifestSchema, issues)
       : {};
-    return manifest && new MediaDirectory(join(contentDirectory, directory), manifest);
+    return manifest && new MediaDirectory(directory, join(contentDirectory, directory), manifest);
   }
 
   hasFile(name: string): boolean {
@@ -66,7 +68,7 @@ export class MediaDirectory {
     return this.hasFile(name) && !this.isGenerated(name);
   }
 
-  /** Forgets a media file that a recording replaced, and deletes its generated WebVTT file. */
+  /** Stops generating a target: deletes its generated files, and keeps any recording. */
   releaseTarget({ mediaName, webVttName }: Omit<MediaTarget, 'inputHash'>): void {
     this.removeGeneratedFiles((name) => name === mediaName || name === webVttName);
   }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'yaml';
 import type { ZodType } from 'zod';
@@ -32,9 +32,14 @@ export function readYamlFile<Data>(
   schema: ZodType<Data>,
   issues: Issue[],
 ): Data | undefined {
+  const path = join(contentDirectory, file);
+  if (!existsSync(path)) {
+    issues.push({ file, message: 'is missing' });
+    return undefined;
+  }
   let document: unknown;
   try {
-    document = parse(readTextFile(join(contentDirectory, file)));
+    document = parse(readTextFile(path));
   } catch (error) {
     const [issue] = convertErrorToIssues(error, { file });
     issues.push({ file, message: issue.message.split(':\n')[0] });
@@ -43,8 +48,8 @@ export function readYamlFile<Data>(
   const result = schema.safeParse(document, {
     error: ({ input }) => (input === undefined ? 'is required' : undefined),
   });
-  for (const { path, message } of result.error?.issues ?? []) {
-    issues.push({ file, field: formatFieldPath(path), message });
+  for (const issue of result.error?.issues ?? []) {
+    issues.push({ file, field: formatFieldPath(issue.path), message: issue.message });
   }
   return result.data;
 }

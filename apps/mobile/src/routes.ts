@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type HomeTabParams = {
+  Learn: undefined;
+  Contests: undefined;
+  Rewards: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Welcome: undefined;
+  RoleChoice: undefined;
+
+  ProfilePicker: undefined;
+  /** Adds a child if `childId` is absent. */
+  ChildForm: { childId?: string } | undefined;
+  ParentArea: { childId?: string } | undefined;
+
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  Topic: { topicId: number };
+
+  Lesson: { lessonId: string };
+  VerseReview: { lessonId: string };
+
+  CardReveal: undefined;
+
+  JoinClass: undefined;
+
+  Classes: undefined;
+
+  AccountSettings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -24,8 +24,15 @@ function keepsFinalVowel(phonemes: Phoneme[]): boolean {
   return /^[yrñ]$/.test(last.symbol) || (last.symbol === 'v' && previous.symbol !== 'r');
 }
 
+/** A final virama, visarga or -aṃ marks a Sanskrit word, which keeps every vowel (परमं, साधनम्). */
+function isSanskritWord(phonemes: Phoneme[]): boolean {
+  const last = phonemes.at(-1);
+  return isConsonant(last) || (last?.symbol === 'ṃ' && phonemes.at(-2)?.isInherent === true);
+}
+
 /** Deletes the final inherent vowel, then, from right to left, each one in the context VC_CV. */
 function deleteInherentVowels(written: Phoneme[]): Phoneme[] {
+  if (isSanskritWord(written)) return written;
   const phonemes = [...written];
   if (phonemes.at(-1)?.isInherent && !keepsFinalVowel(phonemes)) phonemes.pop();
   for (let index = phonemes.length - 3; index >= 2; index--) {

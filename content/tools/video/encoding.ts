@@ -15,7 +15,7 @@ import { computeParagraphStartTimes, estimateCaptions } from './timeline';
 const { width, height, frameRate, motionFrameRate, maxCrop, fadeSeconds } = VIDEO_SETTINGS;
 
 const CODEC_ARGS = [
-  ['-c:v', 'libx264', '-preset', 'faster', '-tune', 'animation', '-threads', '1'],
+  ['-c:v', 'libx264', '-preset', 'fast', '-tune', 'animation', '-threads', '1'],
   ['-crf', `${VIDEO_SETTINGS.constantRateFactor}`, '-pix_fmt', 'yuv420p'],
   ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
   ['-c:a', 'aac', '-b:a', `${VIDEO_SETTINGS.audioBitRate}`, '-movflags', '+faststart'],

@@ -8,10 +8,10 @@ export const VIDEO_SETTINGS = {
   /** The camera moves a fraction of a pixel per frame, so it needs fewer frames than a fade. */
   motionFrameRate: 10,
   /** The fraction of the picture's width and height that the closest framing crops. */
-  maxCrop: 0.1,
+  maxCrop: 0.07,
   fadeSeconds: 0.8,
   /** How long the last shot stays after the narration. */
   tailSeconds: 1,
-  constantRateFactor: 28,
+  constantRateFactor: 30,
   audioBitRate: 32000,
 };

@@ -5,6 +5,7 @@ import { AppIcon } from '../art/kit/icons/AppIcon';
 import { Avatar, avatars } from '../art/kit/icons/Avatar';
 import { topicEmblems } from '../art/kit/icons/emblems';
 import { LampIcon } from '../art/kit/icons/LampIcon';
+import { GreetingGrandparentsScene } from '../art/scenes/samples/GreetingGrandparentsScene';
 import { spotIllustrations } from '../art/spots/spotIllustrations';
 import { APP_ASSET_DIRECTORY } from './paths';
 import { rasterizeElement, writeWebp } from './rendering';
@@ -19,6 +20,7 @@ const SCALES: Record<string, number> = {
   role: 1.6,
   'contest-daily': 1.6,
   state: 2.5,
+  welcome: 1,
 };
 const DEFAULT_SCALE = 2;
 
@@ -35,6 +37,7 @@ const assets = [
     element: createElement(emblem),
   })),
   { name: 'app-icon', element: createElement(AppIcon) },
+  { name: 'welcome', element: createElement(GreetingGrandparentsScene) },
   { name: 'lamp-lit', element: createElement(LampIcon, { lit: true }) },
   { name: 'lamp-unlit', element: createElement(LampIcon, { lit: false }) },
   ...Object.entries(spotIllustrations).map(([name, element]) => ({ name, element })),

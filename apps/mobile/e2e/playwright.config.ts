@@ -21,7 +21,7 @@ function findChromium(): string {
 const apiServer = {
   name: 'api',
   command: 'go run ./dev/cmd/devserver',
-  cwd: '../../server',
+  cwd: path.join(__dirname, '../../server'),
   url: `${apiUrl.origin}/readyz`,
   timeout: SERVER_START_TIMEOUT_MS,
   env: {
@@ -36,13 +36,14 @@ const apiServer = {
 const previewServer = {
   name: 'preview',
   command: 'npm run preview:export && npm run preview:serve',
-  cwd: '..',
+  cwd: path.join(__dirname, '..'),
   url: previewUrl.origin,
   timeout: SERVER_START_TIMEOUT_MS,
   env: { PREVIEW_PORT: previewUrl.port },
 };
 
 export default defineConfig({
+  testIgnore: 'screenshots/**',
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

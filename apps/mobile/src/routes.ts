@@ -11,6 +11,7 @@ export type HomeTabParams = {
 export type RootStackParams = {
   Welcome: undefined;
   RoleChoice: undefined;
+  FirstChild: undefined;
 
   ProfilePicker: undefined;
   /** Adds a child if `childId` is absent. */

@@ -1,3 +1,4 @@
+import { i18n, type Language } from '../../src/i18n';
 import type { Services } from '../../src/services';
 import { clock } from '../../src/services/native/clock';
 import type { SqlJsDatabase } from '../shared/sqlJsDatabase';
@@ -21,6 +22,7 @@ declare global {
   interface Window {
     /** For end-to-end tests and the browser console. */
     standIns: {
+      changeLanguage(language: Language): Promise<unknown>;
       database: SqlJsDatabase;
       fileStore: BrowserFileStore;
       audioPlayer: BrowserAudioPlayer;
@@ -46,7 +48,12 @@ export async function createBrowserServices(): Promise<Services> {
     lifecycle: new BrowserLifecycle(),
     system: new BrowserSystem(),
   };
-  window.standIns = { ...standIns, readDeviceState, updateDeviceState };
+  window.standIns = {
+    ...standIns,
+    changeLanguage: i18n.changeLanguage,
+    readDeviceState,
+    updateDeviceState,
+  };
   if (!navigator.webdriver) showOfflineSwitch();
 
   return {

@@ -32,7 +32,10 @@ const LATIN_RULES: Rule[] = [
 ];
 
 function applyRules(text: string, rules: Rule[]): string {
-  return rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
 }
 
 export function transliterateToIast(text: string): string {

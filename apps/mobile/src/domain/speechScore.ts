@@ -84,7 +84,8 @@ function alignWords(verseKeys: string[], spokenKeys: string[]): number[] {
         : previousByOffset[startOffset];
       if (!base) continue;
       for (const endOffset of findMatchEndOffsets(key, letters, startOffset)) {
-        const needsContinuation = key.length < MIN_DISTINCTIVE_KEY_LENGTH && !boundaries.has(endOffset);
+        const needsContinuation =
+          key.length < MIN_DISTINCTIVE_KEY_LENGTH && !boundaries.has(endOffset);
         const wordIndexes = [...base.wordIndexes, wordIndex];
         const alignment = { wordIndexes, needsContinuation };
         currentByOffset[endOffset] = selectLonger(alignment, currentByOffset[endOffset]);
@@ -93,7 +94,9 @@ function alignWords(verseKeys: string[], spokenKeys: string[]): number[] {
     for (let offset = 1; offset <= letters.length; offset++) {
       const current = currentByOffset[offset];
       const longest = selectLonger(longestByOffset[offset], longestByOffset[offset - 1]);
-      longestByOffset[offset] = current?.needsContinuation ? longest : selectLonger(longest, current);
+      longestByOffset[offset] = current?.needsContinuation
+        ? longest
+        : selectLonger(longest, current);
     }
     previousByOffset = currentByOffset;
   });

@@ -51,7 +51,7 @@ export function createRuntime(services: Services): Runtime {
   });
   const syncLoop = new SyncLoop({ api, localData, clock }, services.clock, {
     onCycleStarted: () => store.dispatch(syncStarted()),
-    onCycleEnded: (errorCode) => store.dispatch(syncEnded(errorCode)),
+    onCycleEnded: (result) => store.dispatch(syncEnded(result)),
     onPulled: () => {
       downloadQueue.retryOfflineDownloads();
       runInBackground(store, downloadInBackground());

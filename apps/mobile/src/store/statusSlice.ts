@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ErrorCode } from '../api/errors';
 import type { LocalDay } from '../domain/types';
 import type { ConnectionState } from '../services';
+import type { CycleResult } from '../sync/syncLoop';
 
 export interface StatusState {
   today: LocalDay;
@@ -10,8 +11,10 @@ export interface StatusState {
   isApiReachable: boolean;
   isSyncing: boolean;
   syncErrorCode: ErrorCode | null;
-  /** A failure that happened outside any screen. Each is a new object, and is shown once. */
-  notice: { code: ErrorCode } | null;
+  /** Whether the last sync left outbox rows waiting for a retry. */
+  hasUnsentAfterSync: boolean;
+  /** A failure that is waiting to be shown in a snackbar. */
+  noticeCode: ErrorCode | null;
 }
 
 const initialState: StatusState = {
@@ -20,7 +23,8 @@ const initialState: StatusState = {
   isApiReachable: true,
   isSyncing: false,
   syncErrorCode: null,
-  notice: null,
+  hasUnsentAfterSync: false,
+  noticeCode: null,
 };
 
 export const statusSlice = createSlice({
@@ -40,12 +44,16 @@ export const statusSlice = createSlice({
     syncStarted(state) {
       state.isSyncing = true;
     },
-    syncEnded(state, { payload }: PayloadAction<ErrorCode | null>) {
+    syncEnded(state, { payload }: PayloadAction<CycleResult>) {
       state.isSyncing = false;
-      state.syncErrorCode = payload;
+      state.syncErrorCode = payload.errorCode;
+      state.hasUnsentAfterSync = payload.hasUnsentRows;
     },
     noticeRaised(state, { payload }: PayloadAction<ErrorCode>) {
-      state.notice = { code: payload };
+      state.noticeCode = payload;
+    },
+    noticeShown(state) {
+      state.noticeCode = null;
     },
   },
 });
@@ -57,4 +65,5 @@ export const {
   syncStarted,
   syncEnded,
   noticeRaised,
+  noticeShown,
 } = statusSlice.actions;

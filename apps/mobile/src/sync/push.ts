@@ -38,19 +38,27 @@ export class OutboxSender {
     private readonly onRefusal: (code: ProblemCode) => void,
   ) {}
 
-  /** Sends each row that is due. Rejects with NetworkError at the first request without a reply. */
-  async sendDueRows(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted) {
-      const request = await this.context.localData.runInTransaction((tables) =>
-        this.prepareNextRequest(tables),
+  /**
+   * Sends each row that is due, and resolves with the number of rows that remain.
+   * Rejects with NetworkError at the first request without a reply.
+   */
+  async sendDueRows(signal: AbortSignal): Promise<number> {
+    for (;;) {
+      const { rowCount, request } = await this.context.localData.runInTransaction(
+        async (tables) => {
+          const rows = await tables.outbox.list();
+          return { rowCount: rows.length, request: await this.prepareNextRequest(tables, rows) };
+        },
       );
-      if (!request || signal.aborted) return;
+      if (!request || signal.aborted) return rowCount;
       await this.sendRequest(request);
     }
   }
 
-  private async prepareNextRequest(tables: Repositories): Promise<PreparedRequest | undefined> {
-    const rows = await tables.outbox.list();
+  private async prepareNextRequest(
+    tables: Repositories,
+    rows: OutboxRow[],
+  ): Promise<PreparedRequest | undefined> {
     const queuedKeys = new Set(rows.map(getRowKey));
     const hasQueuedDeletion = rows.some(({ kind }) => kind === 'childDeletion');
     const isBlocked = ({ kind, childId, serverRecord }: OutboxRow): boolean =>

@@ -9,9 +9,14 @@ import type { SyncContext } from './syncContext';
 
 const PULL_KEY = 'pull';
 
+export interface CycleResult {
+  errorCode: ErrorCode | null;
+  hasUnsentRows: boolean;
+}
+
 export interface SyncListener {
   onCycleStarted(): void;
-  onCycleEnded(errorCode: ErrorCode | null): void;
+  onCycleEnded(result: CycleResult): void;
   onPulled(): void;
   onRefusal(code: ProblemCode): void;
 }
@@ -71,25 +76,29 @@ export class SyncLoop {
       this.isCycleRequested = false;
       clearTimeout(this.retryTimer);
       this.listener.onCycleStarted();
-      const errorCode = await this.runCycle(signal);
-      this.listener.onCycleEnded(signal.aborted ? null : errorCode);
+      const result = await this.runCycle(signal);
+      this.listener.onCycleEnded(
+        signal.aborted ? { errorCode: null, hasUnsentRows: false } : result,
+      );
       if (!signal.aborted) this.scheduleRetry(startTimeMs);
     }
     this.runningCycles = null;
   }
 
-  private async runCycle(signal: AbortSignal): Promise<ErrorCode | null> {
+  private async runCycle(signal: AbortSignal): Promise<CycleResult> {
+    let hasUnsentRows = true;
     try {
-      await this.sender.sendDueRows(signal);
-      if (!this.backoff.isDue(PULL_KEY)) return this.pullErrorCode;
-      await this.pull(signal);
-      this.backoff.recordSuccess(PULL_KEY);
-      this.pullErrorCode = null;
+      hasUnsentRows = (await this.sender.sendDueRows(signal)) > 0;
+      if (this.backoff.isDue(PULL_KEY)) {
+        await this.pull(signal);
+        this.backoff.recordSuccess(PULL_KEY);
+        this.pullErrorCode = null;
+      }
     } catch (error) {
       this.backoff.recordFailure(PULL_KEY, error);
       this.pullErrorCode = getErrorCode(error);
     }
-    return this.pullErrorCode;
+    return { errorCode: this.pullErrorCode, hasUnsentRows };
   }
 
   private async pull(signal: AbortSignal): Promise<void> {

@@ -106,6 +106,7 @@ export const illustrationSources = {
   quizBooklet: require('../../../assets/images/quiz-booklet.webp'),
   roleParent: require('../../../assets/images/role-parent.webp'),
   roleTeacher: require('../../../assets/images/role-teacher.webp'),
+  welcome: require('../../../assets/images/welcome.webp'),
   empty: require('../../../assets/images/state-empty.webp'),
   error: require('../../../assets/images/state-error.webp'),
   offline: require('../../../assets/images/state-offline.webp'),

@@ -39,6 +39,12 @@ export function selectUnsentCount(state: RootState): number {
   return selectRecords(state, 'outbox').filter(({ kind }) => kind !== 'account').length;
 }
 
+/** The unsent changes, but 0 while they are only waiting for their first request. */
+export function selectStalledChangeCount(state: RootState): number {
+  const isStalled = selectIsOffline(state) || state.status.hasUnsentAfterSync;
+  return isStalled ? selectUnsentCount(state) : 0;
+}
+
 export function selectIsSyncing(state: RootState): boolean {
   return state.status.isSyncing;
 }

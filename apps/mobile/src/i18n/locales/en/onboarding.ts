@@ -1,1 +1,62 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  welcome: {
+    title: 'One story, one verse, one small resolve a day',
+    description: 'Lessons in good values for Class 1–12, in Hindi and English.',
+    note: 'A parent or teacher signs in. Free, with no ads.',
+    signIn: 'Sign in with Apple',
+    signInFailed: 'We could not sign you in. Please try again.',
+    privacy: 'Privacy policy',
+  },
+  role: {
+    title: 'What is your role?',
+    description: 'We will set the app up to suit it.',
+    parent: { title: 'I am a parent', description: 'Add children and follow their progress' },
+    teacher: { title: 'I am a teacher', description: 'Create a class and run contests' },
+  },
+  child: {
+    addTitle: 'Add a child',
+    editTitle: 'Edit profile',
+    picture: 'Picture',
+    pictureOption: 'Picture {{number}}',
+    name: 'Name',
+    nameError: {
+      empty: 'Type a name, not just spaces.',
+      tooLong: 'Use at most {{maxLength}} letters.',
+      invalidCharacter: 'Keep the name on one line, without tabs.',
+    },
+    stage: 'Stage: {{stage}}',
+    stageDescription: {
+      shishu: 'Big pictures and sound',
+      bal: 'Short stories and simple verses',
+      kishor: 'Real situations and reflection',
+      tarun: 'Texts and self-examination',
+    },
+    consent:
+      'By saving, you agree that we store this name, class and learning progress. A voice is never stored.',
+  },
+  deleteChild: {
+    open: 'Delete profile',
+    title: 'Delete {{name}}’s profile?',
+    description: 'This also erases {{lessons}}, {{points}} and {{cards}}. It cannot be undone.',
+    lessons_one: '{{count}} finished lesson',
+    lessons_other: '{{count}} finished lessons',
+    cards_one: '{{count}} card',
+    cards_other: '{{count}} cards',
+    confirm: 'Delete',
+    cancel: 'Keep it',
+  },
+  discard: {
+    title: 'Leave without saving?',
+    description: 'What you have entered will be lost.',
+    confirm: 'Leave',
+    cancel: 'Keep editing',
+  },
+  picker: { title: 'Who is learning today?', parentArea: 'Parent area' },
+  gate: {
+    title: 'For parents only',
+    description: 'Answer the sum to go on.',
+    answer: 'Your answer: {{answer}}',
+    open: 'Open',
+    wrongAnswer: 'Try this one',
+  },
+} as const;

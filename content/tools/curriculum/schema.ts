@@ -22,7 +22,7 @@ const titleSchema = textSchema.max(MAX_TITLE_LENGTH);
 /** A field that is required in `stages` and refused in every other stage. */
 function createStageField<Value>(schema: z.ZodType<Value>, stage: Stage, stages: Stage[]) {
   const refusal = z.undefined(`is allowed only in ${stages.join(' and ')}`).optional();
-  return (stages.includes(stage) ? schema : refusal) as z.ZodType<Value | undefined>;
+  return (stages.includes(stage) ? schema : refusal) as z.ZodOptional<z.ZodType<Value>>;
 }
 
 function createQuestionSchema(stage: Stage) {

@@ -6,7 +6,6 @@ import {
   Scene,
   SchoolBag,
   Sparrow,
-  SteelTumbler,
   cast,
   palette,
 } from '../../kit';
@@ -17,15 +16,7 @@ export function HillSunriseScene() {
     <Scene>
       <Hills timeOfDay="evening" hasSnow={false} />
       <Glow x={790} y={220} radius={620} opacity={0.55} />
-      <Figure
-        {...cast.aunt}
-        x={250}
-        y={850}
-        scale={1}
-        pose="holdUp"
-        expression="laughing"
-        heldProp={<SteelTumbler />}
-      />
+      <Figure {...cast.aunt} x={250} y={850} scale={1} pose="crossArms" expression="laughing" />
       <Figure
         {...balCast.yami}
         x={540}

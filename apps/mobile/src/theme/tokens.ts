@@ -211,6 +211,9 @@ export const scalesByStage: Record<Stage, StageScale> = {
 /** The limit for text in bars and badges, which have no room to wrap. Other text scales freely. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** Layouts change below this width, which only the smallest phones have. */
+export const NARROW_WINDOW_WIDTH = 360;
+
 export const spacing = { gutter: 20, grid: 10, bar: 64 } as const;
 
 export const radii = { control: 12, panel: 16, sheet: 24 } as const;

@@ -85,6 +85,7 @@ function SheetPanel({
           className="grow-0"
           contentContainerClassName="px-gutter"
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
           alwaysBounceVertical={false}
         >
           {children}

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { NARROW_WINDOW_WIDTH } from '../../theme';
 import { StyledText } from '../base/StyledText';
 import { TouchTarget } from '../base/TouchTarget';
 
 const CLASS_COUNT = 12;
-/** Below this window width, six columns would be narrower than the touch size. */
-const SIX_COLUMN_MIN_WIDTH = 360;
 
 interface ClassNumberPickerProps {
   value?: number;
@@ -14,7 +13,8 @@ interface ClassNumberPickerProps {
 
 export function ClassNumberPicker({ value, onChange }: ClassNumberPickerProps) {
   const { t } = useTranslation();
-  const hasSixColumns = useWindowDimensions().width >= SIX_COLUMN_MIN_WIDTH;
+  // In a narrow window, six columns would be below the touch size.
+  const hasSixColumns = useWindowDimensions().width >= NARROW_WINDOW_WIDTH;
   return (
     <View className="gap-1.5">
       <StyledText variant="labelMedium">{t('common.classField')}</StyledText>

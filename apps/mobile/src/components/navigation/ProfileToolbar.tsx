@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Lamp } from '../../domain/lamp';
 import { getStage } from '../../domain/stage';
 import type { Child } from '../../domain/types';
-import { MAX_BAR_FONT_SCALE } from '../../theme';
+import { MAX_BAR_FONT_SCALE, NARROW_WINDOW_WIDTH } from '../../theme';
 import { StyledText } from '../base/StyledText';
 import { TouchTarget } from '../base/TouchTarget';
 import { Avatar } from '../images/Avatar';
@@ -32,6 +32,7 @@ export function ProfileToolbar({
 }: ProfileToolbarProps) {
   const { t } = useTranslation();
   const getStageAndClassLabel = useStageAndClassLabel();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View className="min-h-bar flex-row items-center gap-2 px-gutter py-1">
       <TouchTarget
@@ -39,24 +40,26 @@ export function ProfileToolbar({
         onPress={onPressProfile}
         className="flex-1 flex-row items-center gap-2.5"
       >
-        <Avatar avatar={child.avatar} size={48} />
+        <Avatar avatar={child.avatar} size={isNarrow ? 36 : 48} />
         <View className="flex-1">
           <StyledText
-            variant="titleMedium"
+            variant={isNarrow ? 'labelLarge' : 'titleMedium'}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {child.displayName}
           </StyledText>
-          <StyledText
-            variant="bodySmall"
-            color="foregroundMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            className="-mt-1"
-          >
-            {getStageAndClassLabel(child.classNumber)}
-          </StyledText>
+          {!isNarrow && (
+            <StyledText
+              variant="bodySmall"
+              color="foregroundMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="-mt-1"
+            >
+              {getStageAndClassLabel(child.classNumber)}
+            </StyledText>
+          )}
         </View>
       </TouchTarget>
       <StreakBadge lamp={lamp} onPress={onPressStreak} />

@@ -24,6 +24,7 @@ export function ScrollContent({
         {...scrollProps}
         contentContainerStyle={useContentContainerStyle()}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         scrollEventThrottle={32}
         onScroll={(event) => {
           setIsScrolled(event.nativeEvent.contentOffset.y > 0);

@@ -25,7 +25,13 @@ module.exports = {
   projects: [
     { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     // jest-expo replaces the global fetch, so tests that call a server run in plain Node.
-    { ...nodeProject, displayName: 'api', testMatch: ['<rootDir>/test/api/**/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'api',
+      testMatch: ['<rootDir>/test/api/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/api/support/startMemoryServer.js',
+      globalTeardown: '<rootDir>/test/api/support/stopMemoryServer.js',
+    },
     {
       displayName: 'screens',
       testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],

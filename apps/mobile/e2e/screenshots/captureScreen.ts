@@ -15,9 +15,9 @@ const ALL_VARIANTS = ['en', 'hi'].flatMap((language) =>
 
 async function applyVariant(page: Page, variant: string): Promise<void> {
   const [language, theme, width] = variant.split('-');
-  await page.setViewportSize(VIEWPORTS[width]);
+  await page.setViewportSize(VIEWPORTS[width as '390' | '320']);
   await page.emulateMedia({ colorScheme: theme as 'light' | 'dark' });
-  await page.evaluate((value) => window.standIns.changeLanguage(value), language);
+  await page.evaluate((value) => window.standIns.changeLanguage(value), language as 'en' | 'hi');
   await page.waitForTimeout(ANIMATION_DELAY_MS);
 }
 

@@ -13,7 +13,7 @@ type NavigationRef = NavigationContainerRefWithCurrent<RootStackParams>;
 
 /** The number of screens from the first parent screen to the top of the stack. */
 function countParentScreens(navigationRef: NavigationRef): number {
-  const routes = navigationRef.isReady() ? navigationRef.getRootState().routes : [];
+  const routes = (navigationRef.isReady() && navigationRef.getRootState()?.routes) || [];
   const firstIndex = routes.findIndex(({ name }) => PARENT_ROUTES.includes(name));
   return firstIndex < 0 ? 0 : routes.length - firstIndex;
 }

@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components';
+import type { RootStackParams } from '../routes';
 import { FirstChildScreen } from '../screens/onboarding/FirstChildScreen';
 import { RoleChoiceScreen } from '../screens/onboarding/RoleChoiceScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
@@ -56,7 +57,7 @@ function NoticePresenter(): null {
 
 export function RootNavigator(): ReactElement {
   const flow = useAppSelector(selectFlow);
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<RootStackParams>();
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -13,3 +13,16 @@ export async function startPhone(services) {
   const select = (selector, ...args) => selector(runtime.store.getState(), ...args);
   return { ...runtime, services, select, dispatch: runtime.store.dispatch };
 }
+
+/** Resolves once `selector` returns a truthy value. */
+export function waitForState({ store }, selector) {
+  return new Promise((resolve) => {
+    const check = () => {
+      if (!selector(store.getState())) return;
+      unsubscribe();
+      resolve();
+    };
+    const unsubscribe = store.subscribe(check);
+    check();
+  });
+}

@@ -1,0 +1,3 @@
+module.exports = function stopMemoryServer() {
+  global.memoryServer.stdin.end();
+};

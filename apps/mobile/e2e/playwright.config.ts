@@ -43,7 +43,7 @@ const previewServer = {
 };
 
 export default defineConfig({
-  testIgnore: 'screenshots/**',
+  testIgnore: ['benchmarks/**', 'screenshots/**'],
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -31,7 +31,8 @@ CREATE TABLE contests (
     date date NOT NULL,
     starts_at timestamptz NOT NULL,
     ends_at timestamptz NOT NULL,
-    topic_ids integer[] NOT NULL,
+    -- Set for a weekly contest.
+    topic_ids integer[],
     question_ids uuid[] NOT NULL,
     questions jsonb NOT NULL,
     closed_at timestamptz,
@@ -81,3 +82,12 @@ CREATE TABLE final_ranks (
     rank integer NOT NULL,
     PRIMARY KEY (contest_id, score, duration_ms)
 );
+
+CREATE VIEW certificates AS
+SELECT e.certificate_id AS id, c.parent_id, e.child_id, e.contest_id, c.display_name, e.class_number,
+    t.stage, t.date, e.submitted_at AS issued_at, r.rank
+FROM entries e
+LEFT JOIN final_ranks r USING (contest_id, score, duration_ms)
+JOIN children c ON c.id = e.child_id
+JOIN contests t ON t.id = e.contest_id
+WHERE e.certificate_id IS NOT NULL;

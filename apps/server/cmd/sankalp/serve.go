@@ -14,6 +14,7 @@ import (
 
 	"sankalp.org/server/internal/app"
 	"sankalp.org/server/internal/apple"
+	"sankalp.org/server/internal/classroom"
 	"sankalp.org/server/internal/config"
 	"sankalp.org/server/internal/mail"
 	"sankalp.org/server/internal/postgres"
@@ -39,7 +40,8 @@ func runServe(ctx context.Context, _ []string) error {
 	}
 	defer store.Close()
 	application, err := app.New(settings.Settings, app.Dependencies{
-		Store: store, Apple: appleClient, Mailer: mailer, Logger: logger, Now: app.GetSystemTime,
+		Store: store, Apple: appleClient, Mailer: mailer, Logger: logger,
+		GenerateClassCode: classroom.GenerateCode, Now: app.GetSystemTime,
 	})
 	if err != nil {
 		return err

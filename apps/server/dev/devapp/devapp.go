@@ -8,10 +8,13 @@ import (
 	"net/http/httptest"
 	"time"
 
+	"github.com/caarlos0/env/v11"
+
 	"sankalp.org/server/dev/issuer"
 	"sankalp.org/server/internal/account"
 	"sankalp.org/server/internal/app"
 	"sankalp.org/server/internal/apple"
+	"sankalp.org/server/internal/contest"
 	"sankalp.org/server/internal/httpapi"
 	"sankalp.org/server/internal/mail"
 	"sankalp.org/server/internal/model"
@@ -33,9 +36,12 @@ type Options struct {
 // App is the application with its local issuer.
 type App struct {
 	*app.App
-	Issuer *issuer.Issuer
-	Store  app.Store
-	Now    func() time.Time
+	Issuer   *issuer.Issuer
+	Store    app.Store
+	Now      func() time.Time
+	Schedule contest.Schedule
+
+	classCodes *classCodeGenerator
 }
 
 type logMailer struct {
@@ -63,21 +69,32 @@ func New(options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	schedule, err := env.ParseAs[contest.Schedule]()
+	if err != nil {
+		return nil, err
+	}
+	classCodes := &classCodeGenerator{}
 	application, err := app.New(app.Settings{
 		TokenSecret:      "development token secret",
 		EncryptionSecret: "development encryption secret",
 		MediaSecret:      "development media secret",
 		MediaDirectory:   options.MediaDirectory,
 		ContactEmail:     "privacy@sankalp.example",
+		ContestSchedule:  schedule,
 		Limits: httpapi.Limits{
+			MaxSockets:               requestLimit,
 			MaxConcurrentRequests:    requestLimit,
 			AccountRequestsPerMinute: requestLimit,
 			SignInRequestsPerMinute:  requestLimit,
 		},
 	}, app.Dependencies{
-		Store: options.Store, Apple: appleClient, Mailer: options.Mailer, Logger: options.Logger, Now: options.Now,
+		Store: options.Store, Apple: appleClient, Mailer: options.Mailer, Logger: options.Logger,
+		GenerateClassCode: classCodes.generate, Now: options.Now,
 	})
-	return &App{App: application, Issuer: localIssuer, Store: options.Store, Now: options.Now}, err
+	if err != nil {
+		return nil, err
+	}
+	return &App{App: application, Issuer: localIssuer, Store: options.Store, Now: options.Now, Schedule: schedule, classCodes: classCodes}, nil
 }
 
 // Close stops the local issuer.

@@ -54,7 +54,10 @@ func (a *App) NewDevRouter() http.Handler {
 		session, err := a.SignIn(ctx, request.Subject, request.Role)
 		return model.TokenPair{AccessToken: session.AccessToken, RefreshToken: session.RefreshToken}, err
 	}))
+	router.Post("/dev/contests", handleJSON(a.createContest))
+	router.Post("/dev/class-codes", handleJSON(a.setNextClassCode))
 
+	a.CheckSocketOrigin = isAllowedSocketOrigin
 	mux := http.NewServeMux()
 	mux.Handle("/dev/", router)
 	mux.Handle("/", a.NewRouter())

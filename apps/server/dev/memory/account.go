@@ -12,6 +12,7 @@ import (
 
 	"sankalp.org/server/internal/account"
 	"sankalp.org/server/internal/apperror"
+	"sankalp.org/server/internal/classroom"
 	"sankalp.org/server/internal/model"
 )
 
@@ -95,6 +96,7 @@ func (s *Store) MarkAccountDeleted(_ context.Context, userID uuid.UUID, now time
 	for _, childID := range user.childIDs {
 		delete(s.children, childID)
 	}
+	s.deleteClasses(func(class *classroom.Class) bool { return class.TeacherID == userID })
 	user.AppleSub, user.DeletedAt, user.childIDs = "", &now, nil
 	return nil
 }

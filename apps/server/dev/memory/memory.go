@@ -10,7 +10,9 @@ import (
 
 	"sankalp.org/server/internal/account"
 	"sankalp.org/server/internal/app"
+	"sankalp.org/server/internal/classroom"
 	"sankalp.org/server/internal/content"
+	"sankalp.org/server/internal/contest"
 	"sankalp.org/server/internal/model"
 )
 
@@ -21,6 +23,7 @@ type userRow struct {
 	syncRevision    int64
 	childIDs        []uuid.UUID
 	deletedChildIDs []uuid.UUID
+	failedJoinTimes []time.Time
 }
 
 // childRow holds every record of a child, so that removing it cascades.
@@ -31,6 +34,11 @@ type childRow struct {
 	homeTasks revisedMap[model.HomeTask]
 	lampDates revisedMap[model.LampDate]
 	cards     revisedMap[model.ChildCard]
+
+	memberships        []membershipRow
+	registeredRoundIDs []uuid.UUID
+	attempts           []contest.Attempt
+	entries            []entryRow
 }
 
 // Store is safe for concurrent use: one mutex serializes all calls.
@@ -43,6 +51,8 @@ type Store struct {
 	children         map[uuid.UUID]*childRow
 	documents        []content.Document
 	contentRevision  int64
+	classes          []*classroom.Class
+	contests         map[uuid.UUID]*contestRow
 }
 
 // NewStore returns an empty Store.
@@ -52,6 +62,7 @@ func NewStore() *Store {
 		userIDByAppleSub: map[string]uuid.UUID{},
 		nonceExpiries:    map[string]time.Time{},
 		children:         map[uuid.UUID]*childRow{},
+		contests:         map[uuid.UUID]*contestRow{},
 	}
 }
 

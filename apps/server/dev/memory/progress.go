@@ -2,7 +2,6 @@ package memory
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -104,8 +103,4 @@ func (s *Store) ListHomeTasks(_ context.Context, parentID uuid.UUID, afterRevisi
 		tasks = row.homeTasks.appendAfter(tasks, afterRevision)
 	}
 	return tasks, nil
-}
-
-func (s *Store) ListFamilyEntries(context.Context, uuid.UUID, time.Time) ([]model.ContestEntry, error) {
-	return []model.ContestEntry{}, nil
 }

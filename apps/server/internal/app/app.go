@@ -7,8 +7,11 @@ import (
 	"time"
 
 	"sankalp.org/server/internal/account"
+	"sankalp.org/server/internal/certificate"
 	"sankalp.org/server/internal/child"
+	"sankalp.org/server/internal/classroom"
 	"sankalp.org/server/internal/content"
+	"sankalp.org/server/internal/contest"
 	"sankalp.org/server/internal/httpapi"
 	"sankalp.org/server/internal/jobs"
 	"sankalp.org/server/internal/mail"
@@ -22,6 +25,9 @@ type Store interface {
 	child.Store
 	content.Store
 	progress.Store
+	classroom.Store
+	contest.Store
+	certificate.Store
 	Ping(ctx context.Context) error
 }
 
@@ -33,14 +39,16 @@ type Settings struct {
 	MediaDirectory   string `env:"MEDIA_DIRECTORY,notEmpty"`
 	ContactEmail     string `env:"CONTACT_EMAIL,notEmpty"`
 	Limits           httpapi.Limits
+	ContestSchedule  contest.Schedule
 }
 
 // Dependencies is what an entry point hands in.
 type Dependencies struct {
-	Store  Store
-	Apple  account.Apple
-	Mailer mail.Sender
-	Logger *slog.Logger
+	Store             Store
+	Apple             account.Apple
+	Mailer            mail.Sender
+	Logger            *slog.Logger
+	GenerateClassCode func() string
 	// Now returns the time in UTC.
 	Now func() time.Time
 }
@@ -70,11 +78,23 @@ func New(settings Settings, dependencies Dependencies) (*App, error) {
 	signer := media.NewSigner(settings.MediaSecret, now)
 	children := child.NewService(store, now)
 	contentService := content.NewService(store, mediaFiles, signer)
+	accounts := account.NewService(store, dependencies.Apple, dependencies.Mailer, tokens, now)
+	classes := classroom.NewService(store, children, dependencies.GenerateClassCode, now)
+	contests, err := contest.NewService(settings.ContestSchedule, contest.Dependencies{
+		Store: store, Accounts: accounts, Children: children, Classes: classes, Content: contentService,
+		Mailer: dependencies.Mailer, Logger: dependencies.Logger, Now: now,
+	})
+	if err != nil {
+		return nil, err
+	}
 	server := &httpapi.Server{
-		Accounts:     account.NewService(store, dependencies.Apple, dependencies.Mailer, tokens, now),
+		Accounts:     accounts,
 		Children:     children,
 		Content:      contentService,
 		Progress:     progress.NewService(store, children, contentService, now),
+		Classes:      classes,
+		Contests:     contests,
+		Certificates: certificate.NewService(store, signer),
 		MediaFiles:   mediaFiles,
 		Signer:       signer,
 		PingDatabase: store.Ping,
@@ -90,6 +110,8 @@ func (a *App) ListJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "account:purge", Interval: time.Minute, ListDue: a.Accounts.ListUserIDsToPurge, Run: a.Accounts.Purge},
 		jobs.NewPeriodicJob("credentials:expire", time.Hour, a.Accounts.DeleteExpiredCredentials),
+		jobs.NewPeriodicJob("contest:schedule", time.Hour, a.Contests.ScheduleAhead),
+		{Name: "contest:close", Interval: contest.RefreshInterval, ListDue: a.Contests.ListContestIDsToClose, Run: a.Contests.CloseContest},
 	}
 }
 

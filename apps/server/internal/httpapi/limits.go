@@ -29,6 +29,7 @@ var errOverloaded = apperror.New(model.ProblemCodeUnavailable, "the server is at
 // Limits protects one replica.
 type Limits struct {
 	MaxConcurrentRequests    int `env:"MAX_CONCURRENT_REQUESTS" envDefault:"2000"`
+	MaxSockets               int `env:"MAX_SOCKETS" envDefault:"20000"`
 	AccountRequestsPerMinute int `env:"ACCOUNT_REQUESTS_PER_MINUTE" envDefault:"3000"`
 	// SignInRequestsPerMinute is per IP address, and admits a school of 2,000 phones at once.
 	SignInRequestsPerMinute int `env:"SIGN_IN_REQUESTS_PER_MINUTE" envDefault:"4000"`

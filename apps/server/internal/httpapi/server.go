@@ -11,8 +11,11 @@ import (
 
 	"sankalp.org/server/internal/account"
 	"sankalp.org/server/internal/apperror"
+	"sankalp.org/server/internal/certificate"
 	"sankalp.org/server/internal/child"
+	"sankalp.org/server/internal/classroom"
 	"sankalp.org/server/internal/content"
+	"sankalp.org/server/internal/contest"
 	"sankalp.org/server/internal/media"
 	"sankalp.org/server/internal/progress"
 	"sankalp.org/server/internal/validation"
@@ -20,15 +23,18 @@ import (
 
 // Server holds what the handlers call.
 type Server struct {
-	StrictServerInterface
-
 	Accounts     *account.Service
 	Children     *child.Service
 	Content      *content.Service
 	Progress     *progress.Service
+	Classes      *classroom.Service
+	Contests     *contest.Service
+	Certificates *certificate.Service
 	MediaFiles   *media.Directory
 	Signer       *media.Signer
 	PingDatabase func(ctx context.Context) error
+	// CheckSocketOrigin, if set, replaces the rule that a WebSocket's Origin must be absent or the host.
+	CheckSocketOrigin func(r *http.Request) bool
 	// ContactEmail is shown on the privacy and deletion pages.
 	ContactEmail string
 	Limits       Limits
@@ -47,6 +53,7 @@ func (s *Server) NewRouter() http.Handler {
 		s.writeError(w, r, apperror.NotFound("route", "of this request"))
 	})
 
+	limitConcurrency := s.newConcurrencyLimiter()
 	router.Get("/healthz", writeNoContent)
 	router.Get("/readyz", s.getReadiness)
 	router.Get("/privacy", s.servePage("privacy.html"))
@@ -54,6 +61,8 @@ func (s *Server) NewRouter() http.Handler {
 	// Android's sign-in view intercepts this redirect, and the app redeems the code through /auth/apple.
 	router.Post("/auth/apple/callback", func(http.ResponseWriter, *http.Request) {})
 	router.Get("/media/{sha256}", s.downloadMedia)
+	router.With(limitConcurrency, limitSizeAndTime).Get("/certificates/{id}/image", s.downloadCertificate)
+	router.With(limitConcurrency, limitSizeAndTime).Get("/contests/{id}/standings/live", s.newStandingsSocketHandler())
 
 	handler := NewStrictHandlerWithOptions(s, []StrictMiddlewareFunc{validateRequest}, StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  s.writeDecodingError,
@@ -63,7 +72,7 @@ func (s *Server) NewRouter() http.Handler {
 		BaseRouter:       router,
 		ErrorHandlerFunc: s.writeDecodingError,
 		// The last entry runs first.
-		Middlewares: []MiddlewareFunc{s.newRateLimiter(), s.authenticate, limitSizeAndTime, s.newConcurrencyLimiter()},
+		Middlewares: []MiddlewareFunc{s.newRateLimiter(), s.authenticate, limitSizeAndTime, limitConcurrency},
 	})
 }
 

@@ -19,8 +19,9 @@ const connectTimeout = 5 * time.Second
 
 // Store implements every Store interface on one connection pool.
 type Store struct {
-	pool    *pgxpool.Pool
-	queries *db.Queries
+	pool        *pgxpool.Pool
+	queries     *db.Queries
+	entryWriter *entryWriter
 }
 
 // Open connects to the database at databaseURL, with at most poolSize connections.
@@ -44,11 +45,13 @@ func Open(ctx context.Context, databaseURL string, poolSize int32) (*Store, erro
 		pool.Close()
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	return &Store{pool: pool, queries: db.New(pool)}, nil
+	queries := db.New(pool)
+	return &Store{pool: pool, queries: queries, entryWriter: startEntryWriter(queries)}, nil
 }
 
 // Close waits for the running queries, and closes the connections.
 func (s *Store) Close() {
+	s.entryWriter.stop()
 	s.pool.Close()
 }
 

@@ -99,5 +99,8 @@ func seedDatabase(ctx context.Context, application *devapp.App, settings config)
 	if !settings.HasDemoData {
 		return nil
 	}
-	return demo.CreateFamily(ctx, application)
+	if err := demo.CreateFamily(ctx, application); err != nil {
+		return err
+	}
+	return demo.CreateContests(ctx, application)
 }

@@ -1,7 +1,12 @@
--- name: UpsertClass :execrows
+-- name: InsertClass :exec
 INSERT INTO classes (id, teacher_id, name, class_number, code, created_at) VALUES ($1, $2, $3, $4, $5, $6)
-ON CONFLICT (id) DO UPDATE SET name = excluded.name, code = excluded.code
-WHERE classes.teacher_id = excluded.teacher_id;
+ON CONFLICT (id) DO NOTHING;
+
+-- name: UpdateClassName :exec
+UPDATE classes SET name = $2 WHERE id = $1;
+
+-- name: UpdateClassCode :exec
+UPDATE classes SET code = $2 WHERE id = $1;
 
 -- name: GetClass :one
 SELECT sqlc.embed(c), (SELECT count(*) FROM class_members WHERE class_id = c.id)::integer AS member_count
@@ -24,9 +29,9 @@ INSERT INTO class_members (class_id, child_id, joined_at) VALUES ($1, $2, $3) ON
 DELETE FROM class_members WHERE class_id = $1 AND child_id = $2;
 
 -- name: ListClassMembers :many
-SELECT c.id, c.parent_id, c.display_name, c.avatar, m.joined_at
+SELECT c.id, c.display_name, c.avatar, m.joined_at
 FROM class_members m JOIN children c ON c.id = m.child_id
-WHERE m.class_id = $1 ORDER BY c.display_name, c.id;
+WHERE m.class_id = $1 ORDER BY lower(c.display_name) COLLATE "C", c.id;
 
 -- name: ListJoinedClasses :many
 SELECT c.id, c.name, c.class_number FROM class_members m JOIN classes c ON c.id = m.class_id
@@ -39,4 +44,4 @@ INSERT INTO failed_joins (user_id, failed_at) VALUES ($1, $2);
 DELETE FROM failed_joins WHERE user_id = $1 AND failed_at <= $2;
 
 -- name: CountFailedJoins :one
-SELECT count(*)::integer FROM failed_joins WHERE user_id = $1;
+SELECT count(*)::integer FROM failed_joins WHERE user_id = $1 AND failed_at > $2;

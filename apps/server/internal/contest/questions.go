@@ -1,0 +1,64 @@
+package contest
+
+import (
+	"math/rand/v2"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"sankalp.org/server/internal/apperror"
+	"sankalp.org/server/internal/model"
+)
+
+// drawQuestions gives the contest the questions of pool that history used least recently, or all of
+// them if pool is too small. Ties and the order are random, but the same on every replica.
+func (c *Contest) drawQuestions(pool []model.Question, history []Contest) {
+	lastUseByQuestionID := map[uuid.UUID]time.Time{}
+	for _, earlier := range history {
+		for _, questionID := range earlier.QuestionIDs {
+			if earlier.StartsAt.After(lastUseByQuestionID[questionID]) {
+				lastUseByQuestionID[questionID] = earlier.StartsAt
+			}
+		}
+	}
+	var seed [32]byte
+	copy(seed[:], c.ID[:])
+	random := rand.New(rand.NewChaCha8(seed))
+
+	questions := slices.Clone(pool)
+	shuffleQuestions(random, questions)
+	slices.SortStableFunc(questions, func(a, b model.Question) int {
+		return lastUseByQuestionID[a.ID].Compare(lastUseByQuestionID[b.ID])
+	})
+	c.Questions = questions[:min(len(questions), questionCountByKind[c.Kind])]
+	shuffleQuestions(random, c.Questions)
+
+	c.QuestionIDs = make([]uuid.UUID, len(c.Questions))
+	for index, question := range c.Questions {
+		c.QuestionIDs[index] = question.ID
+	}
+}
+
+func shuffleQuestions(random *rand.Rand, questions []model.Question) {
+	random.Shuffle(len(questions), func(i, j int) { questions[i], questions[j] = questions[j], questions[i] })
+}
+
+func checkPoolSize(kind model.ContestKind, pool []model.Question) error {
+	if expectedCount := questionCountByKind[kind]; len(pool) < expectedCount {
+		return apperror.New(model.ProblemCodeNotEnoughQuestions, "%d questions are available, expected at least %d", len(pool), expectedCount)
+	}
+	return nil
+}
+
+// removeAnswers returns what a child may see while a ranked contest is open.
+func removeAnswers(questions []model.Question) []model.ContestQuestion {
+	result := make([]model.ContestQuestion, len(questions))
+	for index, question := range questions {
+		result[index] = model.ContestQuestion{
+			ID: question.ID, PromptHi: question.PromptHi, PromptEn: question.PromptEn,
+			PromptAudioHi: question.PromptAudioHi, PromptAudioEn: question.PromptAudioEn, Options: question.Options,
+		}
+	}
+	return result
+}

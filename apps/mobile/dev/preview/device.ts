@@ -1,4 +1,4 @@
-import { version } from '../../package.json';
+import appConfig from '../../app.json';
 import type { Lifecycle, Reminders, Sharing, System, TokenStore } from '../../src/services';
 import { ListenerSet } from '../shared/listenerSet';
 import { readDeviceState, requestDevicePermission, updateDeviceState } from './deviceState';
@@ -30,7 +30,7 @@ export class BrowserLifecycle extends ListenerSet<boolean> implements Lifecycle 
 }
 
 export class BrowserSystem implements System {
-  readonly appVersion = version;
+  readonly appVersion = appConfig.expo.version;
   readonly locale = navigator.language;
   settingsOpenCount = 0;
 

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native';
+
+const services = createNativeServices();
+
+registerRootComponent(() => <App services={services} />);

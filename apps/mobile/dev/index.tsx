@@ -15,7 +15,7 @@ async function startPreview(): Promise<void> {
       'Mukta-SemiBold': require('../assets/fonts/Mukta-SemiBold.ttf'),
       'Mukta-Bold': require('../assets/fonts/Mukta-Bold.ttf'),
       'Mukta-ExtraBold': require('../assets/fonts/Mukta-ExtraBold.ttf'),
-      'TiroDevanagariHindi-Regular': require('../assets/fonts/TiroDevanagariHindi-Regular.ttf'),
+      'TiroDevaHindi-Regular': require('../assets/fonts/TiroDevaHindi-Regular.ttf'),
     }),
   ]);
   // Skia reads CanvasKit when it is evaluated, so the app is required after LoadSkiaWeb.

@@ -12,7 +12,7 @@ const openFont = (name: string) =>
   create(readFileSync(join(APP_ASSET_DIRECTORY, 'fonts', name))) as Font;
 
 const textFont = openFont('Mukta-Regular.ttf');
-const verseFont = openFont('TiroDevanagariHindi-Regular.ttf');
+const verseFont = openFont('TiroDevaHindi-Regular.ttf');
 
 /** Returns every string in `value` with its field path. */
 function listStrings(value: unknown, field: string): { field: string; text: string }[] {

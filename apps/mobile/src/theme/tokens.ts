@@ -116,7 +116,7 @@ export const fontFamilies = {
   semiBold: 'Mukta-SemiBold',
   bold: 'Mukta-Bold',
   extraBold: 'Mukta-ExtraBold',
-  sanskrit: 'TiroDevanagariHindi-Regular',
+  sanskrit: 'TiroDevaHindi-Regular',
 } as const;
 
 export interface TypeStyle {

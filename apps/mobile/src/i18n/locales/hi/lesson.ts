@@ -1,4 +1,73 @@
 import type { lesson as english } from '../en/lesson';
 import type { Translation } from '../translation';
 
-export const lesson: Translation<typeof english> = {};
+export const lesson: Translation<typeof english> = {
+  audio: {
+    readAloud: 'पढ़कर सुनाएँ',
+    stop: 'रोकें',
+    play: 'कहानी चलाएँ',
+    pause: 'कहानी रोकें',
+    restart: 'शुरू से सुनें',
+    position: 'कहानी कहाँ तक पहुँची',
+    positionValue: '{{duration}} में से {{position}}',
+    synthesized: 'कंप्यूटर की आवाज़',
+    failed: 'आवाज़ नहीं चल सकी।',
+  },
+  download: {
+    title: 'आपका पाठ तैयार हो रहा है',
+    description: 'एक बार डाउनलोड होने के बाद यह कहीं भी चलेगा।',
+    progress: 'डाउनलोड हो रहा है, {{percent}}%',
+    offlineTitle: 'एक बार इंटरनेट चाहिए',
+    offlineDescription: 'यह पाठ डाउनलोड करने के लिए एक बार इंटरनेट से जुड़िए। फिर यह कहीं भी चलेगा।',
+    transferTitle: 'डाउनलोड नहीं हो सका',
+    transferDescription: 'कुछ भी खोया नहीं है। एक बार फिर कोशिश कीजिए।',
+    storageFullTitle: 'फ़ोन में जगह नहीं है',
+    storageFullDescription: 'किसी बड़े से कहिए कि थोड़ी जगह खाली करें या सेटिंग में डाउनलोड हटाएँ।',
+    readyLessons: 'इस फ़ोन पर तैयार पाठ',
+  },
+  picture: {
+    overline: '{{topic}} · पाठ {{order}}',
+    next: 'कहानी सुनें',
+  },
+  story: { next: 'आगे: श्लोक' },
+  video: {
+    open: 'वीडियो',
+    label: 'कहानी का वीडियो: {{title}}',
+    downloadTitle: 'वीडियो तैयार हो रहा है',
+    offlineDescription: 'यह वीडियो डाउनलोड करने के लिए एक बार इंटरनेट से जुड़िए। फिर यह कहीं भी चलेगा।',
+    playbackTitle: 'वीडियो नहीं चल सका',
+    playbackDescription: 'कहानी अब भी पढ़ी और सुनी जा सकती है।',
+  },
+  verse: {
+    listen: 'सुनें',
+    slow: 'धीरे',
+    meaning: 'अर्थ',
+    words: 'शब्दार्थ',
+    source: 'स्रोत',
+    context: 'प्रसंग',
+    reflection: 'ज़रा सोचिए',
+    wordHint: 'सुनने के लिए शब्द छुएँ',
+  },
+  resolve: {
+    title: 'आज का मेरा संकल्प',
+    action: 'यह मेरा संकल्प है',
+    homeTask: 'घर का काम',
+    reward: 'पुष्टि पर +{{points}}',
+    confirmed: 'पुष्टि हो गई',
+    saved: 'संकल्प ले लिया',
+  },
+  quiz: {
+    progress: 'सवाल {{number}} / {{questionCount}}',
+    correct: 'शाबाश, {{name}}!',
+    incorrect: 'यह सही नहीं था',
+    next: 'अगला सवाल',
+    finish: 'पाठ पूरा करें',
+  },
+  complete: {
+    lampTitle: 'आपका दीपक जल उठा!',
+    title: 'पाठ पूरा हुआ',
+    subtitle: 'पाठ पूरा हुआ।',
+    quiz: '{{questionCount}} में से {{correctCount}} जवाब सही',
+    sayIt: 'श्लोक बोला, {{score}}% मेल',
+  },
+};

@@ -1,0 +1,38 @@
+import Square from 'lucide-react-native/icons/square';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components';
+import type { AudioTrack } from '../../domain/types';
+import { useAudioTrack } from './useAudioTrack';
+
+interface ReadAloudButtonProps {
+  track: AudioTrack | undefined;
+  /** While true, each new `track` starts by itself. Turning it off stops the playback. */
+  shouldAutoplay?: boolean;
+  size?: number;
+}
+
+/** Plays and stops a spoken prompt. It renders nothing if `track` is not on the phone. */
+export function ReadAloudButton({ track, shouldAutoplay = true, size }: ReadAloudButtonProps) {
+  const { t } = useTranslation();
+  const { uri, isPlaying, play, stop } = useAudioTrack(track);
+  const startPlayback = useEffectEvent(() => play());
+
+  useEffect(() => {
+    if (!uri || !shouldAutoplay) return;
+    startPlayback();
+    return stop;
+  }, [uri, shouldAutoplay, stop]);
+
+  if (!uri) return null;
+  return (
+    <IconButton
+      icon={isPlaying ? Square : Volume2}
+      variant="tonal"
+      size={size}
+      accessibilityLabel={t(isPlaying ? 'lesson.audio.stop' : 'lesson.audio.readAloud')}
+      onPress={isPlaying ? stop : play}
+    />
+  );
+}

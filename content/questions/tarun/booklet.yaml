@@ -26,7 +26,7 @@
       en: One who gives needed criticism without insult
     - hi: जो मन में आई हर बात कह डाले
       en: One who says whatever comes to mind
-    - hi: जो सिर्फ़ अच्छी लगने वाली बात कहे
+    - hi: जो हमेशा सिर्फ़ अच्छी लगने वाली बात ही कहे
       en: One who says only what will please
     - hi: जो आलोचना पीठ पीछे ही करे
       en: One who criticises only in secret

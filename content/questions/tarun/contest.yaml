@@ -424,7 +424,7 @@
       en: Solving it yourself first, then checking
     - hi: हर कठिन सवाल उसी से करवाना
       en: Giving it every hard question
-    - hi: उसके उत्तर के कुछ शब्द बदलना
+    - hi: उसके उत्तर के कुछ शब्द बदलकर लिख देना
       en: Rewording its answers slightly
   correctIndex: 1
   explanation:
@@ -512,7 +512,7 @@
       en: Staking only half this time
     - hi: रुकना और किसी भरोसेमंद बड़े को बताना
       en: Stopping and telling a trusted adult
-    - hi: नुकसान पूरा होते ही छोड़ देना
+    - hi: खेलते रहना और नुकसान पूरा होते ही छोड़ देना
       en: Quitting once you break even
     - hi: किसी दूसरे गेम में आज़माना
       en: Trying a different game
@@ -688,7 +688,7 @@
     hi: राहत शिविर के लिए सामान भेजना है। सबसे पहले क्या करना चाहिए?
     en: You want to send supplies to a relief camp. What should you do first?
   options:
-    - hi: घर की हर फ़ालतू चीज़ बाँध लेना
+    - hi: घर में बेकार पड़ी हर पुरानी चीज़ बाँध लेना
       en: Pack whatever you no longer want
     - hi: अपने समूह का बैनर छपवाना
       en: Print a banner for your group

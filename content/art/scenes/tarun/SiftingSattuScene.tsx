@@ -52,7 +52,7 @@ export function SiftingSattuScene() {
         gaze={[0.8, 0.9]}
         heldProp={<Sieve />}
       />
-      <Figure {...cast.mother} x={920} y={850} scale={1.04} facing="left" pose="explain" />
+      <Figure {...cast.mother} x={850} y={850} scale={1.04} facing="left" pose="stand" />
       <ForegroundLeaves x={1220} y={960} scale={0.8} mirrored />
     </Scene>
   );

@@ -4,8 +4,8 @@ title:
   hi: जहाँ अभी नहीं खोजा
   en: Where she had not looked
 pictureDescription:
-  hi: थोइबी अपनी मौसी को उन छात्रवृत्तियों की सूची दिखा रही है जिनमें अभी आवेदन नहीं किया।
-  en: Thoibi shows her aunt a list of the scholarships she has not yet tried.
+  hi: थोइबी अपनी मौसी को छात्रवृत्तियों की सूची दिखा रही है, जिसकी आख़िरी पंक्ति अभी बाकी है।
+  en: Thoibi shows her aunt her list of scholarships, with the last line still untried.
 story:
   hi: |-
     दूसरी चिट्ठी भी “हमें खेद है” से शुरू होती थी। नर्सिंग कॉलेज में थोइबी की सीट पक्की थी, पर फ़ीस पाँच हफ़्ते में भरनी थी, और दोनों छात्रवृत्तियाँ हाथ से जा चुकी थीं।

@@ -14,7 +14,7 @@ story:
 
     ऐन मारिया का पूरा भाषण उसी आँकड़े पर टिका था। “टीम में तेरी जगह मुझे लिया, इसीलिए कह रही है न?”
 
-    फ़ातिमा का चेहरा उतर गया। “मुझे पता था, तू यही सोचेगी। इसीलिए दस मिनट बाहर खड़ी रही।” वह काग़ज़ थमाकर चली गई।
+    फ़ातिमा का चेहरा उतर गया। “मुझे पता था, तू यही सोचेगी। इसीलिए दस मिनट से हिम्मत जुटा रही थी।” वह काग़ज़ थमाकर चली गई।
 
     ऐन मारिया ने उसे मोड़ा, खोला, फिर पढ़ा। सत्रह। निर्णायक शायद ही जाँचते। और मान लो, फ़ातिमा सचमुच जलती हो, तो क्या उससे सत्रह सत्तर हो जाता? सीढ़ियों पर बैठकर उसने अपना सबसे दमदार हिस्सा काट दिया। नया हिस्सा याद करने का समय नहीं बचा था। मंच पर वह दो बार अटकी और चौथे स्थान पर रही।
 
@@ -26,7 +26,7 @@ story:
 
     Ann Maria’s whole speech stood on that figure. “This is because they picked me instead of you, isn’t it?”
 
-    Fathima’s face fell. “I knew you would think that. That’s why I stood outside for ten minutes.” She handed over the page and went.
+    Fathima’s face fell. “I knew you would think that. It took me ten minutes to find the courage.” She handed over the page and went.
 
     Ann Maria folded it, unfolded it, and read it. Seventeen. The judges would hardly check. And suppose Fathima really was jealous. Would that turn seventeen into seventy? She sat on the stairs and crossed out her strongest passage. There was no time to learn the new one. On stage she stumbled twice, and she came fourth.
 

@@ -2,8 +2,9 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Skeleton, TabBar, type IconComponent } from '../components';
+import { TabBar, type IconComponent } from '../components';
 import type { HomeTabParams } from '../routes';
+import { LearnScreen } from '../screens/learn/LearnScreen';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
@@ -23,7 +24,7 @@ export function HomeTabs(): ReactElement {
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
         name="Learn"
-        component={Skeleton}
+        component={LearnScreen}
         options={{ title: t('common.tabs.learn'), tabBarIcon: createIconRenderer(BookOpen) }}
       />
     </Tabs.Navigator>

@@ -1,3 +1,4 @@
+import { TopicScreen } from '../screens/learn/TopicScreen';
 import { ChildFormScreen } from '../screens/onboarding/ChildFormScreen';
 import { ProfilePickerScreen } from '../screens/onboarding/ProfilePickerScreen';
 import { ActiveChildLayout } from './ActiveChildLayout';
@@ -11,6 +12,7 @@ export const familyScreens = (
 
     <Stack.Group screenLayout={({ children }) => <ActiveChildLayout>{children}</ActiveChildLayout>}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="Topic" component={TopicScreen} />
     </Stack.Group>
   </>
 );

@@ -31,8 +31,7 @@ function StageSummary({ classNumber }: { classNumber: number }): ReactElement {
   );
 }
 
-/** It is in the footer, so that it is in view when the parent agrees by saving. */
-export function ConsentNotice(): ReactElement | null {
+function ConsentNotice(): ReactElement | null {
   const { t } = useTranslation();
   const consentVersion = useAppSelector(selectAccount)?.consentVersion ?? 0;
   if (consentVersion >= CONSENT_VERSION) return null;
@@ -51,7 +50,12 @@ export function ConsentNotice(): ReactElement | null {
   );
 }
 
-export function ChildFields({ draft }: { draft: ChildDraft }): ReactElement {
+interface ChildFieldsProps {
+  draft: ChildDraft;
+  isNewChild: boolean;
+}
+
+export function ChildFields({ draft, isNewChild }: ChildFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { values, nameError, update } = draft;
   const characterCount = countNameCharacters(normalizeDisplayName(values.displayName));
@@ -78,6 +82,7 @@ export function ChildFields({ draft }: { draft: ChildDraft }): ReactElement {
         onChange={(classNumber) => update({ classNumber })}
       />
       {values.classNumber !== undefined && <StageSummary classNumber={values.classNumber} />}
+      {isNewChild && <ConsentNotice />}
     </View>
   );
 }

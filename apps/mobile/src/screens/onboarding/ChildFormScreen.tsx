@@ -16,7 +16,7 @@ import { selectChild, selectChildren } from '../../store/selectors/children';
 import { selectIsParentGateOpen } from '../../store/selectors/session';
 import type { AppThunk } from '../../store/store';
 import { addChild, deleteChild, MAX_CHILD_COUNT, updateChild } from '../../store/thunks/children';
-import { ChildFields, ConsentNotice } from './ChildFields';
+import { ChildFields } from './ChildFields';
 import { DeleteChildDialog } from './DeleteChildDialog';
 import { useChildDraft } from './useChildDraft';
 
@@ -60,7 +60,6 @@ export function ChildFormScreen({ route, navigation }: ScreenProps<'ChildForm'>)
   const { form } = draft;
   const footer = (
     <ActionFooter hasDivider>
-      {!childId && <ConsentNotice />}
       <ActionButton
         label={t('common.save')}
         isDisabled={!form}
@@ -72,7 +71,7 @@ export function ChildFormScreen({ route, navigation }: ScreenProps<'ChildForm'>)
   return (
     <ScreenLayout header={header} footer={footer}>
       <ScrollContent className="gap-2">
-        <ChildFields draft={draft} />
+        <ChildFields draft={draft} isNewChild={!childId} />
         {child && (
           <ActionButton
             variant="plainDestructive"

@@ -17,7 +17,7 @@ import { useAppSelector, useRunThunk } from '../../store/hooks';
 import { selectHasPulledFamily, selectSyncErrorCode } from '../../store/selectors/session';
 import { addChild, type ChildForm } from '../../store/thunks/children';
 import { SyncBanner } from '../shared/SyncBanner';
-import { ChildFields, ConsentNotice } from './ChildFields';
+import { ChildFields } from './ChildFields';
 import { useChildDraft } from './useChildDraft';
 
 /** Shown while the account has no child. Saving one switches the navigator to the profile picker. */
@@ -58,7 +58,6 @@ export function FirstChildScreen({ navigation }: ScreenProps<'FirstChild'>): Rea
   );
   const footer = (
     <ActionFooter hasDivider>
-      <ConsentNotice />
       <ActionButton
         label={t('common.save')}
         isDisabled={!draft.form}
@@ -69,7 +68,9 @@ export function FirstChildScreen({ navigation }: ScreenProps<'FirstChild'>): Rea
   );
   return (
     <ScreenLayout header={header} footer={!isRestoring && footer}>
-      <ScrollContent>{isRestoring ? <Skeleton /> : <ChildFields draft={draft} />}</ScrollContent>
+      <ScrollContent>
+        {isRestoring ? <Skeleton /> : <ChildFields draft={draft} isNewChild />}
+      </ScrollContent>
     </ScreenLayout>
   );
 }

@@ -12,7 +12,7 @@ import {
   StyledText,
 } from '../../components';
 import { createGateSum } from '../../domain/parentGate';
-import { ThemeProvider } from '../../theme';
+import { ThemeProvider, useThemeScheme } from '../../theme';
 
 const MAX_DIGIT_COUNT = 3;
 const MIN_HEIGHT_FOR_PICTURE = 720;
@@ -24,6 +24,7 @@ interface ParentGateProps {
 
 export function ParentGate({ onPass, onClose }: ParentGateProps): ReactElement {
   const { t } = useTranslation();
+  const scheme = useThemeScheme();
   const [sum, setSum] = useState(createGateSum);
   const [answer, setAnswer] = useState('');
   const [hasFailed, setHasFailed] = useState(false);
@@ -57,7 +58,7 @@ export function ParentGate({ onPass, onClose }: ParentGateProps): ReactElement {
       aria-label={t('onboarding.gate.title')}
       onRequestClose={onClose}
     >
-      <ThemeProvider>
+      <ThemeProvider scheme={scheme}>
         <ScreenLayout
           header={<NavigationBar onClose={onClose} />}
           footer={<ActionFooter>{keypad}</ActionFooter>}

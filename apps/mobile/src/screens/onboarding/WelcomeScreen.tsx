@@ -18,7 +18,7 @@ import type { RequestCredential } from '../../services';
 import { useAppDispatch, useDependencies } from '../../store/hooks';
 import { signIn } from '../../store/thunks/session';
 
-const PICTURE_HEIGHT_RATIO = 0.36;
+const MAX_COMPACT_HEIGHT = 700;
 const TOPIC_IDS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 export function WelcomeScreen(): ReactElement {
@@ -27,7 +27,8 @@ export function WelcomeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const { services, api } = useDependencies();
-  const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
+  const { height } = useWindowDimensions();
+  const isCompact = height <= MAX_COMPACT_HEIGHT;
   const [isBusy, setIsBusy] = useState(false);
 
   async function handleSignIn(requestCredential: RequestCredential): Promise<void> {
@@ -66,19 +67,27 @@ export function WelcomeScreen(): ReactElement {
   return (
     <ScreenLayout header={<BrandBar />} footer={footer}>
       <ScrollContent>
-        <View className="-mx-gutter" style={{ height: pictureHeight }}>
+        <View className="-mx-gutter" style={{ height: height * (isCompact ? 0.25 : 0.36) }}>
           <Illustration name="welcome" className="h-full w-full" />
         </View>
         <View className="grow justify-center gap-1 pt-3">
-          <StyledText role="heading" variant="headlineLarge" className="text-center">
+          <StyledText
+            role="heading"
+            variant={isCompact ? 'titleMedium' : 'headlineLarge'}
+            className="text-center"
+          >
             {t('onboarding.welcome.title')}
           </StyledText>
-          <StyledText color="foregroundMuted" className="text-center">
+          <StyledText
+            variant={isCompact ? 'bodySmall' : 'bodyLarge'}
+            color="foregroundMuted"
+            className="text-center"
+          >
             {t('onboarding.welcome.description')}
           </StyledText>
           <View className="mt-2 flex-row flex-wrap justify-center gap-1">
             {TOPIC_IDS.map((topicId) => (
-              <TopicEmblem key={topicId} topicId={topicId} size={31} />
+              <TopicEmblem key={topicId} topicId={topicId} size={30} />
             ))}
           </View>
         </View>

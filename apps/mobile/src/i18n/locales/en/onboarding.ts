@@ -1,6 +1,6 @@
 export const onboarding = {
   welcome: {
-    title: 'One story, one verse, one small resolve a day',
+    title: 'One story, one verse,\none small resolve a day',
     description: 'Lessons in good values for Class 1–12, in Hindi and English.',
     note: 'A parent or teacher signs in. Free, with no ads.',
     signIn: 'Sign in with Apple',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const onboarding: Translation<typeof english> = {
   welcome: {
-    title: 'रोज़ एक कहानी, एक श्लोक, एक छोटा-सा संकल्प',
+    title: 'रोज़ एक कहानी, एक श्लोक,\nएक छोटा-सा संकल्प',
     description: 'कक्षा 1–12 के लिए अच्छे संस्कारों के पाठ, हिंदी और अंग्रेज़ी में।',
     note: 'अभिभावक या शिक्षक साइन इन करें। मुफ़्त, बिना विज्ञापन।',
     signIn: 'Apple से साइन इन करें',

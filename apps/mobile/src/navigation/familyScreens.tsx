@@ -1,6 +1,8 @@
 import { TopicScreen } from '../screens/learn/TopicScreen';
+import { LessonScreen } from '../screens/lesson/LessonScreen';
 import { ChildFormScreen } from '../screens/onboarding/ChildFormScreen';
 import { ProfilePickerScreen } from '../screens/onboarding/ProfilePickerScreen';
+import { VerseReviewScreen } from '../screens/speech/VerseReviewScreen';
 import { ActiveChildLayout } from './ActiveChildLayout';
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './stack';
@@ -13,6 +15,9 @@ export const familyScreens = (
     <Stack.Group screenLayout={({ children }) => <ActiveChildLayout>{children}</ActiveChildLayout>}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="Topic" component={TopicScreen} />
+      {/* The back swipe of iOS would compete with the pager. */}
+      <Stack.Screen name="Lesson" component={LessonScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="VerseReview" component={VerseReviewScreen} />
     </Stack.Group>
   </>
 );

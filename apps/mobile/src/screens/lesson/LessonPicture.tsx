@@ -1,0 +1,17 @@
+import { MediaImage } from '../../components';
+import type { Lesson } from '../../domain/types';
+import { useLocalizedText } from '../../i18n';
+import { useMediaSource } from '../../store/hooks';
+
+export function LessonPicture({ lesson, className }: { lesson: Lesson; className: string }) {
+  const localize = useLocalizedText();
+  const { uri, cacheKey } = useMediaSource(lesson.picture);
+  return (
+    <MediaImage
+      uri={uri}
+      cacheKey={cacheKey}
+      accessibilityLabel={localize(lesson, 'pictureDescription')}
+      className={className}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ActionButton,
+  ActionFooter,
+  ScrollContent,
+  StyledText,
+  TopicEmblem,
+} from '../../components';
+import { useLocalizedText } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectTopic } from '../../store/selectors/content';
+import { LessonPicture } from './LessonPicture';
+import type { StepProps } from './StepButtons';
+
+export function PictureStep({ lesson, onNext }: StepProps) {
+  const { t } = useTranslation();
+  const localize = useLocalizedText();
+  const topic = useAppSelector((state) => selectTopic(state, lesson.topicId));
+  return (
+    <>
+      <ScrollContent>
+        <View className="-mx-gutter">
+          <LessonPicture lesson={lesson} className="aspect-[6/5] w-full" />
+        </View>
+        <View className="grow items-center justify-center gap-1 pt-5">
+          <TopicEmblem topicId={lesson.topicId} size={64} className="mb-1" />
+          {topic && (
+            <StyledText variant="labelMedium" color="foregroundMuted" className="text-center">
+              {t('lesson.picture.overline', {
+                topic: localize(topic, 'name'),
+                order: lesson.order,
+              })}
+            </StyledText>
+          )}
+          <StyledText role="heading" variant="headlineLarge" className="text-center">
+            {localize(lesson, 'title')}
+          </StyledText>
+          <StyledText aria-hidden className="text-center">
+            {localize(lesson, 'pictureDescription')}
+          </StyledText>
+        </View>
+      </ScrollContent>
+      <ActionFooter>
+        <ActionButton label={t('lesson.picture.next')} icon={Volume2} onPress={onNext} />
+      </ActionFooter>
+    </>
+  );
+}

@@ -46,3 +46,23 @@ func runGrantEditor(ctx context.Context, args []string) error {
 	fmt.Println(accessToken)
 	return nil
 }
+
+func runDeleteAccount(ctx context.Context, args []string) error {
+	if len(args) != 1 {
+		return errors.New(usage)
+	}
+	database, err := env.ParseAs[config.Database]()
+	if err != nil {
+		return err
+	}
+	store, err := postgres.Open(ctx, database.URL, 1)
+	if err != nil {
+		return err
+	}
+	defer store.Close()
+	userIDs, err := account.DeleteAccountsByEmail(ctx, store, args[0], app.GetSystemTime())
+	for _, userID := range userIDs {
+		fmt.Println("deleted account", userID)
+	}
+	return err
+}

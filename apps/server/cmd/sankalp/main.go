@@ -16,13 +16,15 @@ const usage = `usage: sankalp <command>
   serve                            run the API and the background jobs
   migrate                          bring the database to the newest schema
   grant-editor <name>              print a 15-minute access token for that editor
+  delete-account <email>           delete the account with that address, as the app does
   publish [--dry-run] <directory>  check the content directory and publish it`
 
 var commands = map[string]func(ctx context.Context, args []string) error{
-	"serve":        runServe,
-	"migrate":      runMigrate,
-	"grant-editor": runGrantEditor,
-	"publish":      runPublish,
+	"serve":          runServe,
+	"migrate":        runMigrate,
+	"grant-editor":   runGrantEditor,
+	"delete-account": runDeleteAccount,
+	"publish":        runPublish,
 }
 
 func main() {

@@ -5,7 +5,6 @@ import (
 	"crypto/ecdsa"
 	"crypto/elliptic"
 	"crypto/rand"
-	"crypto/rsa"
 	"crypto/sha256"
 	"crypto/x509"
 	"encoding/json"
@@ -16,6 +15,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -25,7 +25,7 @@ import (
 )
 
 const (
-	keyID         = "local"
+	clientKeyID   = "local"
 	tokenLifetime = 10 * time.Minute
 	codePrefix    = "code:"
 )
@@ -41,7 +41,8 @@ type Issuer struct {
 	*httptest.Server
 	Config apple.Config
 
-	signingKey *rsa.PrivateKey
+	signingKey atomic.Pointer[signingKey]
+	isOffline  atomic.Bool
 	clientKey  *ecdsa.PrivateKey
 	now        func() time.Time
 
@@ -51,18 +52,9 @@ type Issuer struct {
 
 // Start generates the keys and starts the server. Close stops it.
 func Start(now func() time.Time) (*Issuer, error) {
-	signingKey, err := rsa.GenerateKey(rand.Reader, 2048)
+	key, err := getInitialKey()
 	if err != nil {
 		return nil, err
-	}
-	publicKey, err := jwk.Import(&signingKey.PublicKey)
-	if err != nil {
-		return nil, err
-	}
-	for name, value := range map[string]string{jwk.KeyIDKey: keyID, jwk.AlgorithmKey: "RS256"} {
-		if err := publicKey.Set(name, value); err != nil {
-			return nil, err
-		}
 	}
 	clientKey, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
 	if err != nil {
@@ -72,21 +64,28 @@ func Start(now func() time.Time) (*Issuer, error) {
 	if err != nil {
 		return nil, err
 	}
-	issuer := &Issuer{signingKey: signingKey, clientKey: clientKey, now: now, Config: apple.Config{
+	issuer := &Issuer{clientKey: clientKey, now: now, Config: apple.Config{
 		BundleID:    "org.sankalp.app",
 		ServicesID:  "org.sankalp.app.signin",
 		RedirectURI: "https://api.sankalp.example/auth/apple/callback",
 		TeamID:      "LOCALTEAM",
-		KeyID:       keyID,
+		KeyID:       clientKeyID,
 		PrivateKey:  string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: clientKeyDER})),
 	}}
+	issuer.signingKey.Store(key)
 	mux := http.NewServeMux()
 	mux.HandleFunc("GET /auth/keys", func(w http.ResponseWriter, _ *http.Request) {
-		writeJSON(w, http.StatusOK, map[string]any{"keys": []jwk.Key{publicKey}})
+		writeJSON(w, http.StatusOK, map[string]any{"keys": []jwk.Key{issuer.signingKey.Load().publicKey}})
 	})
 	mux.HandleFunc("POST /auth/token", issuer.requireClientSecret(exchangeCode))
 	mux.HandleFunc("POST /auth/revoke", issuer.requireClientSecret(issuer.revokeToken))
-	issuer.Server = httptest.NewServer(mux)
+	issuer.Server = httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if issuer.isOffline.Load() {
+			w.WriteHeader(http.StatusServiceUnavailable)
+			return
+		}
+		mux.ServeHTTP(w, r)
+	}))
 	return issuer, nil
 }
 
@@ -106,9 +105,24 @@ func (i *Issuer) BuildClaims(subject, nonce string) jwt.MapClaims {
 // SignCredential signs claims with the published key.
 func (i *Issuer) SignCredential(claims jwt.MapClaims) (Credential, error) {
 	token := jwt.NewWithClaims(jwt.SigningMethodRS256, claims)
-	token.Header["kid"] = keyID
-	identityToken, err := token.SignedString(i.signingKey)
+	key := i.signingKey.Load()
+	token.Header["kid"] = key.id
+	identityToken, err := token.SignedString(key.privateKey)
 	return Credential{IdentityToken: identityToken, AuthorizationCode: fmt.Sprint(codePrefix, claims["sub"])}, err
+}
+
+// RotateKey replaces the published key.
+func (i *Issuer) RotateKey() error {
+	key, err := generateSigningKey()
+	if err == nil {
+		i.signingKey.Store(key)
+	}
+	return err
+}
+
+// SetOffline makes every endpoint answer 503 while isOffline is set.
+func (i *Issuer) SetOffline(isOffline bool) {
+	i.isOffline.Store(isOffline)
 }
 
 // IsRevoked reports whether the refresh token of subject has been revoked.

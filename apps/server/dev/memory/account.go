@@ -6,6 +6,7 @@ import (
 	"context"
 	"maps"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -70,6 +71,28 @@ func (s *Store) GetAccount(_ context.Context, userID uuid.UUID) (account.Account
 		return account.Account{}, apperror.NotFound("account", userID)
 	}
 	return s.users[userID].Account, nil
+}
+
+func (s *Store) ListUserIDsByEmail(_ context.Context, email string) ([]uuid.UUID, error) {
+	defer s.lock()()
+	userIDs := []uuid.UUID{}
+	for userID, user := range s.users {
+		if user.DeletedAt == nil && user.Email != nil && strings.EqualFold(*user.Email, email) {
+			userIDs = append(userIDs, userID)
+		}
+	}
+	return userIDs, nil
+}
+
+func (s *Store) SwapEmail(_ context.Context, userID uuid.UUID, email *string) (*string, error) {
+	defer s.lock()()
+	user := s.users[userID]
+	if user == nil {
+		return nil, nil
+	}
+	previous := user.Email
+	user.Email = email
+	return previous, nil
 }
 
 func (s *Store) UpdateUser(_ context.Context, userID uuid.UUID, update func(*model.User) error) (model.User, error) {

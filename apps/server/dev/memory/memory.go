@@ -71,6 +71,11 @@ func (s *Store) Ping(context.Context) error {
 	return nil
 }
 
+// IsTransientError is always false, since this store has no connection to lose.
+func (s *Store) IsTransientError(error) bool {
+	return false
+}
+
 // lock returns the function that unlocks, for `defer s.lock()()`.
 func (s *Store) lock() func() {
 	s.mutex.Lock()

@@ -32,6 +32,10 @@ type Store interface {
 	// UpsertAccount creates the account, or updates the Apple fields of the one with its AppleSub.
 	UpsertAccount(ctx context.Context, account Account) (Account, error)
 	GetAccount(ctx context.Context, userID uuid.UUID) (Account, error)
+	// ListUserIDsByEmail ignores case, and omits deleted accounts.
+	ListUserIDsByEmail(ctx context.Context, email string) ([]uuid.UUID, error)
+	// SwapEmail sets the address atomically, and returns the previous one: nil for a purged account.
+	SwapEmail(ctx context.Context, userID uuid.UUID, email *string) (*string, error)
 	// UpdateUser applies update to the user while no other update can run.
 	UpdateUser(ctx context.Context, userID uuid.UUID, update func(*model.User) error) (model.User, error)
 	// MarkAccountDeleted also clears AppleSub, and deletes the children and classes of the account.

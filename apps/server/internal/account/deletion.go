@@ -2,8 +2,10 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
+	"strings"
 	"sync"
 	"time"
 
@@ -58,6 +60,24 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	return nil
 }
 
+// DeleteAccountsByEmail serves a deletion request from a user who has no app, and returns the ids of
+// the deleted accounts. The running replicas learn of them through WatchDeletions.
+func DeleteAccountsByEmail(ctx context.Context, store Store, email string, now time.Time) ([]uuid.UUID, error) {
+	userIDs, err := store.ListUserIDsByEmail(ctx, strings.TrimSpace(email))
+	if err != nil {
+		return nil, fmt.Errorf("list users by email: %w", err)
+	}
+	if len(userIDs) == 0 {
+		return nil, apperror.NotFound("account", "with this email address")
+	}
+	for _, userID := range userIDs {
+		if err := store.MarkAccountDeleted(ctx, userID, now); err != nil {
+			return nil, fmt.Errorf("mark account %s deleted: %w", userID, err)
+		}
+	}
+	return userIDs, nil
+}
+
 // WatchDeletions learns of the deletions made on other replicas, until ctx ends.
 func (s *Service) WatchDeletions(ctx context.Context, logger *slog.Logger) {
 	ticker := time.NewTicker(deletionPollInterval)
@@ -101,12 +121,24 @@ func (s *Service) Purge(ctx context.Context, userID uuid.UUID) error {
 	if err := s.revokeAppleToken(ctx, account); err != nil && canRetry {
 		return fmt.Errorf("revoke Apple token of account %s: %w", userID, err)
 	}
-	if account.Email != nil {
-		if err := s.mailer.Send(ctx, buildDeletionMail(*account.Email, account.UILanguage)); err != nil && canRetry {
-			return fmt.Errorf("send deletion mail of account %s: %w", userID, err)
-		}
+	if err := s.sendDeletionMail(ctx, account); err != nil && canRetry {
+		return fmt.Errorf("send deletion mail of account %s: %w", userID, err)
 	}
 	return s.store.PurgeAccount(ctx, userID)
+}
+
+// sendDeletionMail clears the address before it sends, so that a repeated or concurrent purge
+// sends nothing. A failed delivery restores the address for the next attempt.
+func (s *Service) sendDeletionMail(ctx context.Context, account Account) error {
+	address, err := s.store.SwapEmail(ctx, account.ID, nil)
+	if err != nil || address == nil {
+		return err
+	}
+	if err := s.mailer.Send(ctx, buildDeletionMail(*address, account.UILanguage)); err != nil {
+		_, restoreErr := s.store.SwapEmail(context.WithoutCancel(ctx), account.ID, address)
+		return errors.Join(err, restoreErr)
+	}
+	return nil
 }
 
 func (s *Service) revokeAppleToken(ctx context.Context, account Account) error {

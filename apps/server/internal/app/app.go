@@ -29,6 +29,8 @@ type Store interface {
 	contest.Store
 	certificate.Store
 	Ping(ctx context.Context) error
+	// IsTransientError reports whether the call that returned err can succeed if it is repeated.
+	IsTransientError(err error) bool
 }
 
 // Settings is the configuration that does not locate a dependency.
@@ -101,6 +103,8 @@ func New(settings Settings, dependencies Dependencies) (*App, error) {
 		ContactEmail: settings.ContactEmail,
 		Limits:       settings.Limits,
 		Logger:       dependencies.Logger,
+
+		IsTransientStoreError: store.IsTransientError,
 	}
 	return &App{Server: server, Tokens: tokens}, nil
 }

@@ -19,6 +19,8 @@ const (
 	acceptableClockSkew = time.Minute
 	maxKeyAge           = time.Hour
 	minKeyFetchInterval = time.Minute
+	// While there are no keys at all, every sign-in fails, so the fetch is repeated sooner.
+	minFirstKeyFetchInterval = 2 * time.Second
 )
 
 // Identity is what a valid identity token states.
@@ -67,22 +69,30 @@ func (c *Client) VerifyIdentityToken(ctx context.Context, identityToken, nonce s
 func (c *Client) getKeys(ctx context.Context, keyID string) (jwk.Set, error) {
 	c.keysMutex.Lock()
 	defer c.keysMutex.Unlock()
-	if c.keys != nil {
-		_, isKnown := c.keys.LookupKeyID(keyID)
-		age := c.now().Sub(c.keysFetchedAt)
-		if age < minKeyFetchInterval || (isKnown && age < maxKeyAge) {
-			return c.keys, nil
+	if c.shouldFetchKeys(keyID) {
+		// The result serves every client, so one that disconnects must not cancel it.
+		keys, err := jwk.Fetch(context.WithoutCancel(ctx), c.baseURL+"/auth/keys", jwk.WithHTTPClient(c.httpClient))
+		// A failed fetch keeps the previous keys.
+		if err == nil {
+			c.keys = keys
 		}
-	}
-	c.keysFetchedAt = c.now()
-	// A failed fetch keeps the previous keys.
-	if keys, err := jwk.Fetch(ctx, c.baseURL+"/auth/keys", jwk.WithHTTPClient(c.httpClient)); err == nil {
-		c.keys = keys
+		c.keysFetchedAt = c.now()
 	}
 	if c.keys == nil {
 		return nil, apperror.New(model.ProblemCodeUnavailable, "Apple's signing keys could not be fetched")
 	}
 	return c.keys, nil
+}
+
+func (c *Client) shouldFetchKeys(keyID string) bool {
+	age := c.now().Sub(c.keysFetchedAt)
+	if c.keys == nil {
+		return age >= minFirstKeyFetchInterval
+	}
+	if _, isKnown := c.keys.LookupKeyID(keyID); isKnown {
+		return age >= maxKeyAge
+	}
+	return age >= minKeyFetchInterval
 }
 
 func getVerifiedEmail(token jwt.Token) *string {

@@ -12,6 +12,7 @@ import (
 	"sankalp.org/server/internal/app"
 	"sankalp.org/server/internal/apple"
 	"sankalp.org/server/internal/mail"
+	"sankalp.org/server/internal/validation"
 )
 
 const minSecretLength = 32
@@ -19,7 +20,7 @@ const minSecretLength = 32
 // Database locates PostgreSQL.
 type Database struct {
 	URL      string `env:"DATABASE_URL,notEmpty"`
-	PoolSize int32  `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+	PoolSize int32  `env:"DATABASE_POOL_SIZE" envDefault:"20" validate:"min=1"`
 }
 
 // Config is everything that `sankalp serve` needs.
@@ -38,6 +39,9 @@ type Config struct {
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	problems := []error{err}
+	for _, violation := range validation.ListViolations(config) {
+		problems = append(problems, errors.New(violation))
+	}
 	for _, name := range []string{"TOKEN_SECRET", "ENCRYPTION_SECRET", "MEDIA_SECRET"} {
 		if length := len(environment[name]); length > 0 && length < minSecretLength {
 			problems = append(problems, fmt.Errorf("%s has %d characters, expected at least %d", name, length, minSecretLength))

@@ -21,6 +21,10 @@ var publicRoutes = map[string]bool{
 	"/auth/sign-out": true,
 }
 
+func isEditorRoute(path string) bool {
+	return strings.HasPrefix(path, "/admin/")
+}
+
 func getRoutePattern(r *http.Request) string {
 	return chi.RouteContext(r.Context()).RoutePattern()
 }
@@ -39,7 +43,7 @@ func (s *Server) authenticate(next http.Handler) http.Handler {
 			return
 		}
 		userID, err := s.Accounts.Authenticate(strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer "))
-		if err == nil && strings.HasPrefix(routePattern, "/admin/") {
+		if err == nil && isEditorRoute(routePattern) {
 			err = s.Accounts.RequireRole(r.Context(), userID, model.RoleEditor)
 		}
 		if err != nil {

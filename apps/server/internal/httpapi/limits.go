@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"net/http"
-	"strings"
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
@@ -28,11 +27,11 @@ var errOverloaded = apperror.New(model.ProblemCodeUnavailable, "the server is at
 
 // Limits protects one replica.
 type Limits struct {
-	MaxConcurrentRequests    int `env:"MAX_CONCURRENT_REQUESTS" envDefault:"2000"`
-	MaxSockets               int `env:"MAX_SOCKETS" envDefault:"20000"`
-	AccountRequestsPerMinute int `env:"ACCOUNT_REQUESTS_PER_MINUTE" envDefault:"3000"`
+	MaxConcurrentRequests    int `env:"MAX_CONCURRENT_REQUESTS" envDefault:"2000" validate:"min=1"`
+	MaxSockets               int `env:"MAX_SOCKETS" envDefault:"20000" validate:"min=1"`
+	AccountRequestsPerMinute int `env:"ACCOUNT_REQUESTS_PER_MINUTE" envDefault:"3000" validate:"min=1"`
 	// SignInRequestsPerMinute is per IP address, and admits a school of 2,000 phones at once.
-	SignInRequestsPerMinute int `env:"SIGN_IN_REQUESTS_PER_MINUTE" envDefault:"4000"`
+	SignInRequestsPerMinute int `env:"SIGN_IN_REQUESTS_PER_MINUTE" envDefault:"4000" validate:"min=1"`
 	// TrustedProxyRanges are the CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxyRanges []string `env:"TRUSTED_PROXY_RANGES"`
 }
@@ -42,7 +41,7 @@ func limitSizeAndTime(next http.Handler) http.Handler {
 		bodyLimit, timeout := int64(maxBodyBytes), requestTimeout
 		if r.URL.Path == "/admin/media" {
 			bodyLimit, timeout = maxUploadBytes, uploadTimeout
-		} else if strings.HasPrefix(r.URL.Path, "/admin/") {
+		} else if isEditorRoute(r.URL.Path) {
 			bodyLimit, timeout = maxEditorBodyBytes, uploadTimeout
 		}
 		ctx, cancel := context.WithTimeout(r.Context(), timeout)
@@ -74,7 +73,8 @@ func (s *Server) newConcurrencyLimiter() MiddlewareFunc {
 	}
 }
 
-// newRateLimiter limits by account, since a whole school can share one IP address.
+// newRateLimiter limits by account, since a whole school can share one IP address. Editor routes are
+// exempt, because publishing makes a request for each file.
 func (s *Server) newRateLimiter() MiddlewareFunc {
 	accountLimiter := httprate.NewRateLimiter(s.Limits.AccountRequestsPerMinute, time.Minute)
 	signInLimiter := httprate.NewRateLimiter(s.Limits.SignInRequestsPerMinute, time.Minute)
@@ -83,8 +83,9 @@ func (s *Server) newRateLimiter() MiddlewareFunc {
 			var isLimited bool
 			switch routePattern := getRoutePattern(r); {
 			case routePattern == "/auth/nonce" || routePattern == "/auth/apple":
-				isLimited = signInLimiter.OnLimit(w, r, middleware.GetClientIP(r.Context()))
-			case !publicRoutes[routePattern]:
+				// One IPv6 subscriber has a whole /64, to which CanonicalizeIP reduces the address.
+				isLimited = signInLimiter.OnLimit(w, r, httprate.CanonicalizeIP(middleware.GetClientIP(r.Context())))
+			case !publicRoutes[routePattern] && !isEditorRoute(routePattern):
 				isLimited = accountLimiter.OnLimit(w, r, getUserID(r.Context()).String())
 			}
 			if isLimited {

@@ -17,7 +17,7 @@ func (s *Server) GetMediaReference(_ context.Context, request GetMediaReferenceR
 }
 
 func (s *Server) UploadMedia(_ context.Context, request UploadMediaRequestObject) (UploadMediaResponseObject, error) {
-	part, err := request.Body.NextPart()
+	part, err := request.Body.NextRawPart()
 	if err != nil || part.FormName() != "file" {
 		return nil, apperror.Invalid(`the first part of the form must be named "file"`)
 	}

@@ -31,22 +31,28 @@ var statusByCode = map[model.ProblemCode]int{
 }
 
 // classifyError hides the text of an unexpected error, which may come from the database.
-func classifyError(err error) *apperror.Error {
+func (s *Server) classifyError(err error) *apperror.Error {
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return appError
 	}
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.New(model.ProblemCodeBodyTooLarge, "body is larger than %d bytes", sizeError.Limit)
 	}
-	if _, isNetworkError := errors.AsType[net.Error](err); isNetworkError || errors.Is(err, context.Canceled) {
-		return apperror.New(model.ProblemCodeUnavailable, "a dependency did not respond in time")
+	if isNetworkError(err) || s.IsTransientStoreError(err) {
+		return apperror.New(model.ProblemCodeUnavailable, "a dependency is unavailable")
 	}
 	return apperror.New(model.ProblemCodeInternal, "the server failed unexpectedly")
 }
 
+// isNetworkError includes context.DeadlineExceeded, which implements net.Error.
+func isNetworkError(err error) bool {
+	_, isNetError := errors.AsType[net.Error](err)
+	return isNetError || errors.Is(err, context.Canceled)
+}
+
 // writeError is the only mapping from errors to responses.
 func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
-	appError := classifyError(err)
+	appError := s.classifyError(err)
 	status, isListed := statusByCode[appError.Code]
 	if !isListed {
 		status = http.StatusConflict
@@ -76,7 +82,7 @@ func (s *Server) writeDecodingError(w http.ResponseWriter, r *http.Request, err 
 
 func classifyDecodingError(err error) error {
 	// A body that is too large, or that stopped arriving, is not malformed.
-	if classifyError(err).Code != model.ProblemCodeInternal {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge || isNetworkError(err) {
 		return err
 	}
 	return apperror.Invalid("%.300s", err.Error())

@@ -33,6 +33,8 @@ type Server struct {
 	MediaFiles   *media.Directory
 	Signer       *media.Signer
 	PingDatabase func(ctx context.Context) error
+	// IsTransientStoreError selects the errors that are a 503 instead of a 500.
+	IsTransientStoreError func(err error) bool
 	// CheckSocketOrigin, if set, replaces the rule that a WebSocket's Origin must be absent or the host.
 	CheckSocketOrigin func(r *http.Request) bool
 	// ContactEmail is shown on the privacy and deletion pages.

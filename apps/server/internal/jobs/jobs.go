@@ -11,16 +11,28 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/promauto"
 	"github.com/robfig/cron/v3"
 )
 
 const (
 	taskTimeout = 2 * time.Minute
-	// While a task is unique, other replicas cannot enqueue it. A failed task is not retried by
-	// asynq: it is still due in PostgreSQL, and is enqueued again when this interval has passed.
+	// While a task is unique, other replicas cannot enqueue it. Completing or dropping it ends that.
 	uniqueInterval = taskTimeout
 	concurrency    = 4
+
+	// A task is dropped after this many failures. Its work is still due in PostgreSQL, so the next
+	// interval of its job enqueues it again.
+	maxAttemptCount   = 4
+	firstRetryDelay   = 2 * time.Second
+	retryPollInterval = time.Second
 )
+
+var taskCount = promauto.NewCounterVec(prometheus.CounterOpts{
+	Name: "sankalp_job_tasks_total",
+	Help: "Executions of background tasks, by job and result.",
+}, []string{"job_name", "result"})
 
 // Job is one kind of background work.
 type Job struct {
@@ -47,6 +59,8 @@ type Runner struct {
 	redis  asynq.RedisConnOpt
 	jobs   []Job
 	logger *slog.Logger
+	// retryDelay doubles with each failure of a task.
+	retryDelay time.Duration
 }
 
 // NewRunner checks redisURL without connecting.
@@ -56,7 +70,7 @@ func NewRunner(redisURL string, jobs []Job, logger *slog.Logger) (*Runner, error
 		// The cause would repeat the URL with its password.
 		return nil, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL")
 	}
-	return &Runner{redis: redis, jobs: jobs, logger: logger}, nil
+	return &Runner{redis: redis, jobs: jobs, logger: logger, retryDelay: firstRetryDelay}, nil
 }
 
 // Run works until ctx ends, and then waits for the running tasks.
@@ -69,7 +83,7 @@ func (r *Runner) Run(ctx context.Context) error {
 	chain := cron.NewChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger))
 	scheduler := cron.New()
 	for _, job := range r.jobs {
-		mux.HandleFunc(job.Name, r.newHandler(job))
+		mux.HandleFunc(job.Name, newHandler(job))
 		enqueue := chain.Then(cron.FuncJob(func() {
 			if err := enqueueDueTasks(ctx, client, job); err != nil && ctx.Err() == nil {
 				r.logger.WarnContext(ctx, "enqueue due tasks", "job", job.Name, "error", err)
@@ -79,7 +93,13 @@ func (r *Runner) Run(ctx context.Context) error {
 		go enqueue.Run()
 	}
 
-	server := asynq.NewServer(r.redis, asynq.Config{Concurrency: concurrency, LogLevel: asynq.FatalLevel})
+	server := asynq.NewServer(r.redis, asynq.Config{
+		Concurrency:              concurrency,
+		LogLevel:                 asynq.FatalLevel,
+		DelayedTaskCheckInterval: retryPollInterval,
+		RetryDelayFunc:           func(retryCount int, _ error, _ *asynq.Task) time.Duration { return r.retryDelay << retryCount },
+		ErrorHandler:             asynq.ErrorHandlerFunc(r.reportFailure),
+	})
 	if err := server.Start(mux); err != nil {
 		return fmt.Errorf("start task server: %w", err)
 	}
@@ -90,17 +110,31 @@ func (r *Runner) Run(ctx context.Context) error {
 	return nil
 }
 
-func (r *Runner) newHandler(job Job) asynq.HandlerFunc {
+func newHandler(job Job) asynq.HandlerFunc {
 	return func(ctx context.Context, task *asynq.Task) error {
+		// asynq would archive the task after its last retry, and keep it for 90 days.
+		if failureCount, _ := asynq.GetRetryCount(ctx); failureCount >= maxAttemptCount {
+			return asynq.RevokeTask
+		}
 		id, err := uuid.ParseBytes(task.Payload())
-		if err == nil {
-			err = job.Run(ctx, id)
-		}
 		if err != nil {
-			r.logger.ErrorContext(ctx, "run task", "job", job.Name, "id", id, "error", err)
+			return fmt.Errorf("parse payload: %w", err)
 		}
-		return err
+		if err := job.Run(ctx, id); err != nil {
+			return err
+		}
+		taskCount.WithLabelValues(job.Name, "success").Inc()
+		return nil
 	}
+}
+
+// reportFailure also receives the panics and timeouts of tasks.
+func (r *Runner) reportFailure(ctx context.Context, task *asynq.Task, err error) {
+	if errors.Is(err, asynq.RevokeTask) {
+		return
+	}
+	taskCount.WithLabelValues(task.Type(), "failure").Inc()
+	r.logger.ErrorContext(ctx, "run task", "job", task.Type(), "id", string(task.Payload()), "error", err)
 }
 
 func enqueueDueTasks(ctx context.Context, client *asynq.Client, job Job) error {
@@ -110,7 +144,7 @@ func enqueueDueTasks(ctx context.Context, client *asynq.Client, job Job) error {
 	}
 	for _, id := range ids {
 		task := asynq.NewTask(job.Name, []byte(id.String()))
-		_, err := client.EnqueueContext(ctx, task, asynq.Unique(uniqueInterval), asynq.Timeout(taskTimeout), asynq.MaxRetry(0))
+		_, err := client.EnqueueContext(ctx, task, asynq.Unique(uniqueInterval), asynq.Timeout(taskTimeout), asynq.MaxRetry(maxAttemptCount))
 		if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
 			return fmt.Errorf("enqueue id %s: %w", id, err)
 		}

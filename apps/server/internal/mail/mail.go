@@ -3,7 +3,9 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"strings"
 
 	gomail "github.com/wneessen/go-mail"
 )
@@ -61,16 +63,20 @@ func NewSMTPSender(config Config) (*SMTPSender, error) {
 	return &SMTPSender{client: client, from: config.From}, nil
 }
 
-// Send delivers message over a new connection.
+// Send delivers message over a new connection. Its error omits the recipient, since errors are logged.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	envelope := gomail.NewMsg()
 	if err := envelope.From(s.from); err != nil {
 		return fmt.Errorf("set sender: %w", err)
 	}
 	if err := envelope.To(message.To); err != nil {
-		return fmt.Errorf("set recipient: %w", err)
+		return errors.New("recipient is not a valid address")
 	}
 	envelope.Subject(message.Subject)
 	envelope.SetBodyString(gomail.TypeTextPlain, message.Body)
-	return s.client.DialAndSendWithContext(ctx, envelope)
+	// A failure after delivery, such as that of QUIT, must not make the caller send the mail again.
+	if err := s.client.DialAndSendWithContext(ctx, envelope); err != nil && !envelope.IsDelivered() {
+		return errors.New(strings.ReplaceAll(err.Error(), message.To, "recipient"))
+	}
+	return nil
 }

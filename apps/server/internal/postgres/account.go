@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"sankalp.org/server/internal/account"
 	"sankalp.org/server/internal/model"
@@ -74,6 +75,18 @@ func (s *Store) UpsertAccount(ctx context.Context, incoming account.Account) (ac
 func (s *Store) GetAccount(ctx context.Context, userID uuid.UUID) (account.Account, error) {
 	row, err := s.queries.GetUser(ctx, userID)
 	return convertAccount(row), mapNoRows(err, "account", userID)
+}
+
+func (s *Store) ListUserIDsByEmail(ctx context.Context, email string) ([]uuid.UUID, error) {
+	return s.queries.ListUserIDsByEmail(ctx, email)
+}
+
+func (s *Store) SwapEmail(ctx context.Context, userID uuid.UUID, email *string) (*string, error) {
+	previous, err := s.queries.SwapUserEmail(ctx, userID, email)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil, nil
+	}
+	return previous, err
 }
 
 func (s *Store) UpdateUser(ctx context.Context, userID uuid.UUID, update func(*model.User) error) (model.User, error) {

@@ -1,6 +1,7 @@
 package progress
 
 import (
+	"cmp"
 	"time"
 
 	"sankalp.org/server/internal/model"
@@ -11,7 +12,8 @@ import (
 
 func mergeLessonProgress(stored, incoming model.LessonProgress) model.LessonProgress {
 	merged := incoming
-	if stored.UpdatedAt.After(incoming.UpdatedAt) {
+	// The step breaks a tie, so that the result does not depend on the order of arrival.
+	if cmp.Or(stored.UpdatedAt.Compare(incoming.UpdatedAt), cmp.Compare(stored.StepReached, incoming.StepReached)) > 0 {
 		merged = stored
 	}
 	merged.QuizScore = new(max(*stored.QuizScore, *incoming.QuizScore))

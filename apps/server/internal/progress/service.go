@@ -62,7 +62,7 @@ func (s *Service) PutLessonProgress(ctx context.Context, parentID uuid.UUID, inc
 		incoming.CompletedAt = new(model.ClampInstant(*incoming.CompletedAt, now))
 	}
 	// Refusing the record for a wrong review date would also discard its scores.
-	if incoming.VerseReviewedOn != nil && s.checkDateHasBegun(*incoming.VerseReviewedOn) != nil {
+	if incoming.VerseReviewedOn != nil && s.checkDate(*incoming.VerseReviewedOn) != nil {
 		incoming.VerseReviewedOn = new(model.DateOf(now))
 	}
 	return s.store.MergeLessonProgress(ctx, parentID, incoming, mergeLessonProgress)
@@ -73,7 +73,7 @@ func (s *Service) PutHomeTask(ctx context.Context, parentID uuid.UUID, input mod
 	if err := s.requireChildAndLesson(ctx, parentID, input.ChildID, input.LessonID); err != nil {
 		return model.HomeTask{}, err
 	}
-	if err := s.checkDateHasBegun(input.CreatedAt); err != nil {
+	if err := s.checkDate(input.CreatedAt); err != nil {
 		return model.HomeTask{}, err
 	}
 	task := model.HomeTask{
@@ -101,7 +101,7 @@ func (s *Service) PutLampDate(ctx context.Context, parentID uuid.UUID, lampDate 
 	if _, err := s.children.GetChild(ctx, parentID, lampDate.ChildID); err != nil {
 		return err
 	}
-	if err := s.checkDateHasBegun(lampDate.Date); err != nil {
+	if err := s.checkDate(lampDate.Date); err != nil {
 		return err
 	}
 	return s.store.PutLampDate(ctx, parentID, lampDate)
@@ -168,7 +168,10 @@ func (s *Service) requireChildAndLesson(ctx context.Context, parentID, childID, 
 	return s.content.RequireLesson(ctx, lessonID)
 }
 
-func (s *Service) checkDateHasBegun(date model.Date) error {
+func (s *Service) checkDate(date model.Date) error {
+	if date.Unix() < 0 {
+		return apperror.Invalid("the date %s is before 1970", date)
+	}
 	if date.After(s.now().Add(maxUTCOffset)) {
 		return apperror.New(model.ProblemCodeDateNotBegun, "the date %s has not begun in any time zone", date)
 	}

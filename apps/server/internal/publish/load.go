@@ -24,7 +24,10 @@ func DeriveID(name string) uuid.UUID {
 
 // Load reads every unit of the content directory, including those that have problems.
 func Load(rootDirectory string) ([]*Unit, error) {
-	lessonPaths, err := fs.Glob(os.DirFS(rootDirectory), "lessons/*/*/lesson.yaml")
+	if _, err := os.ReadDir(rootDirectory); err != nil {
+		return nil, fmt.Errorf("read content directory: %w", err)
+	}
+	lessonPaths, err := listLessonPaths(os.DirFS(rootDirectory))
 	if err != nil {
 		return nil, fmt.Errorf("list lessons: %w", err)
 	}
@@ -50,6 +53,16 @@ func Load(rootDirectory string) ([]*Unit, error) {
 		}
 	}
 	return units, nil
+}
+
+// listLessonPaths has a path for each lesson directory that holds any file, so that a misnamed
+// lesson.yaml is reported instead of skipped.
+func listLessonPaths(root fs.FS) ([]string, error) {
+	paths, err := fs.Glob(root, "lessons/*/*/*")
+	for index, filePath := range paths {
+		paths[index] = path.Dir(filePath) + "/lesson.yaml"
+	}
+	return slices.Compact(paths), err
 }
 
 func (t text) split() (hindi, english string) {

@@ -6,13 +6,17 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"io/fs"
 	"os"
 	"path/filepath"
+	"slices"
 	"strings"
 
 	"go.yaml.in/yaml/v3"
+	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
 
 	"sankalp.org/server/internal/media"
 	"sankalp.org/server/internal/model"
@@ -45,13 +49,14 @@ func (u *Unit) hasFile(path string) bool {
 	return !errors.Is(err, fs.ErrNotExist)
 }
 
-// readFile gives a WebVTT file the same bytes whichever editor saved it.
+// readFile gives a WebVTT or JSON file the same bytes whichever editor saved it. The YAML decoder
+// does that by itself.
 func (u *Unit) readFile(path string) ([]byte, error) {
 	data, err := os.ReadFile(filepath.Join(u.rootDirectory, path))
-	if err != nil || filepath.Ext(path) != ".vtt" {
+	if err != nil || !slices.Contains([]string{".vtt", ".json"}, filepath.Ext(path)) {
 		return data, err
 	}
-	data, err = unicode.UTF8BOM.NewDecoder().Bytes(data)
+	data, _, err = transform.Bytes(unicode.BOMOverride(encoding.UTF8Validator), data)
 	return bytes.ReplaceAll(data, []byte("\r\n"), []byte("\n")), err
 }
 
@@ -69,9 +74,16 @@ func (u *Unit) decodeYAML(path string, target any) bool {
 		for _, message := range typeError.Errors {
 			u.addProblem(path, "%s", message)
 		}
+	} else if errors.Is(err, io.EOF) {
+		u.addProblem(path, "file is empty")
+		return false
 	} else if err != nil {
 		u.addProblem(path, "%v", err)
 		return false
+	}
+	var remainder any
+	if err := decoder.Decode(&remainder); remainder != nil || (err != nil && !errors.Is(err, io.EOF)) {
+		u.addProblem(path, "file continues after a --- or ... line, expected one YAML document")
 	}
 	return true
 }

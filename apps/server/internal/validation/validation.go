@@ -2,6 +2,7 @@
 package validation
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"reflect"
@@ -25,7 +26,7 @@ var validate = newValidator()
 func newValidator() *validator.Validate {
 	result := validator.New(validator.WithRequiredStructEnabled())
 	result.RegisterTagNameFunc(func(field reflect.StructField) string {
-		name, _, _ := strings.Cut(field.Tag.Get("json")+field.Tag.Get("yaml"), ",")
+		name, _, _ := strings.Cut(cmp.Or(field.Tag.Get("json"), field.Tag.Get("yaml"), field.Tag.Get("env")), ",")
 		return name
 	})
 	// PostgreSQL cannot store a NUL character in text.

@@ -16,6 +16,15 @@ RETURNING *;
 -- name: GetUser :one
 SELECT * FROM users WHERE id = $1;
 
+-- name: ListUserIDsByEmail :many
+SELECT id FROM users WHERE lower(email) = lower(@email) AND deleted_at IS NULL;
+
+-- name: SwapUserEmail :one
+UPDATE users SET email = $2
+FROM (SELECT locked.id, locked.email FROM users locked WHERE locked.id = $1 FOR NO KEY UPDATE) previous
+WHERE users.id = previous.id
+RETURNING previous.email;
+
 -- name: LockUser :one
 SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE;
 

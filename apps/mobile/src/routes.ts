@@ -27,8 +27,14 @@ export type RootStackParams = {
   CardReveal: undefined;
 
   JoinClass: undefined;
+  ContestRunner: { contestId: string };
+  ContestResult: { contestId: string };
+  ContestReview: { contestId: string };
 
   Classes: undefined;
+  ClassDetail: { classId: string };
+  ClassMembers: { classId: string };
+  ClassResults: { classId: string; contestId: string };
 
   AccountSettings: undefined;
 };

@@ -60,6 +60,7 @@ export async function createBrowserServices(): Promise<Services> {
     ...standIns,
     apiUrl,
     fetch: network.fetch,
+    openSocket: network.openSocket,
     clock,
     tokenStore: browserTokenStore,
     connectivity: network,

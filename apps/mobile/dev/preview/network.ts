@@ -1,4 +1,5 @@
-import type { ConnectionState, Connectivity } from '../../src/services';
+import type { ConnectionState, Connectivity, OpenSocket } from '../../src/services';
+import { openSocket } from '../../src/services/native/socket';
 import { ListenerSet } from '../shared/listenerSet';
 import { showControlPanel } from './controlPanel';
 import { DEVICE_STATE_KEY, readDeviceState, updateDeviceState } from './deviceState';
@@ -29,6 +30,13 @@ export class BrowserNetwork extends ListenerSet<ConnectionState> implements Conn
     if (!this.state.isConnected) throw new TypeError('Network request failed');
     const signal = AbortSignal.any([request.signal, this.connectionController.signal]);
     return fetch(request, { signal, cache: 'no-store' });
+  };
+
+  /** The socket closes when the connection is lost. */
+  openSocket: OpenSocket = (url, protocols, listener) => {
+    const socket = openSocket(url, protocols, listener);
+    this.connectionController.signal.addEventListener('abort', () => socket.close());
+    return socket;
   };
 
   private updateState(): void {

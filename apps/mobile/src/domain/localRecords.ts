@@ -85,8 +85,13 @@ export interface ContestAttempt {
   /** The total time spent on the questions that have ended. */
   durationMs: number;
   questionStartedAtMs: number;
-  /** `submitted` means queued. A ContestEntry replaces the attempt once the server accepts it. */
-  state: 'running' | 'submitted' | 'refused';
+  /** The option of the current question that is chosen but not confirmed. */
+  selectedOptionIndex?: number;
+  /**
+   * `submitted` means queued. A ContestEntry replaces a ranked attempt once the server accepts it.
+   * A daily attempt stays as `accepted`, so that its answers can be reviewed offline.
+   */
+  state: 'running' | 'submitted' | 'accepted' | 'refused';
   refusal?: { code: ProblemCode; nextStartsAt?: string };
 }
 

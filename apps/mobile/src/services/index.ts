@@ -11,6 +11,7 @@ import type {
   TokenStore,
 } from './device';
 import type { FileStore } from './fileStore';
+import type { OpenSocket } from './socket';
 import type { SpeechRecognizer } from './speechRecognizer';
 import type { SignInButtonProps, VideoViewProps } from './views';
 
@@ -18,6 +19,7 @@ export type * from './audio';
 export type * from './database';
 export type * from './device';
 export type * from './fileStore';
+export type * from './socket';
 export type * from './speechRecognizer';
 export type * from './views';
 
@@ -26,6 +28,7 @@ export interface Services {
   /** The address of the API, without a trailing slash. */
   apiUrl: string;
   fetch(request: Request): Promise<Response>;
+  openSocket: OpenSocket;
   clock: Clock;
   database: Database;
   tokenStore: TokenStore;

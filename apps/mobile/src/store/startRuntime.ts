@@ -7,6 +7,7 @@ import { snapshotLoaded } from './recordsSlice';
 import { selectAccount, selectAuthState } from './selectors/session';
 import { connectionChanged, todayChanged } from './statusSlice';
 import { awardCards } from './thunks/cards';
+import { advanceOverdueAttempts } from './thunks/contestAttempts';
 import {
   eraseLocalData,
   refreshData,
@@ -14,17 +15,18 @@ import {
   stopBackgroundWork,
 } from './thunks/session';
 
-const DATE_CHECK_INTERVAL_MS = 10_000;
+const TIME_CHECK_INTERVAL_MS = 10_000;
 
 export interface StartedRuntime extends Runtime {
   stop(): Promise<void>;
 }
 
-/** Follows the connection, the foreground state and the date. Returns a function that stops. */
+/** Follows the connection, the foreground state and the time. Returns a function that stops. */
 function watchDevice({ store, dependencies }: Runtime): () => void {
   const { services, clock, downloadQueue } = dependencies;
-  const updateToday = (): void => {
+  const applyCurrentTime = (): void => {
     store.dispatch(todayChanged(clock.getToday()));
+    runInBackground(store, advanceOverdueAttempts());
   };
   const handleConnection = (connection: ConnectionState): void => {
     store.dispatch(connectionChanged(connection));
@@ -35,7 +37,7 @@ function watchDevice({ store, dependencies }: Runtime): () => void {
   };
   const handleLifecycle = (isForeground: boolean): void => {
     if (isForeground) {
-      updateToday();
+      applyCurrentTime();
       store.dispatch(onlineApi.internalActions.onFocus());
       runInBackground(store, refreshData());
     } else {
@@ -44,12 +46,12 @@ function watchDevice({ store, dependencies }: Runtime): () => void {
     }
   };
 
-  updateToday();
-  const dateTimer = setInterval(updateToday, DATE_CHECK_INTERVAL_MS);
+  applyCurrentTime();
+  const timeCheckTimer = setInterval(applyCurrentTime, TIME_CHECK_INTERVAL_MS);
   const unsubscribeConnectivity = services.connectivity.subscribe(handleConnection);
   const unsubscribeLifecycle = services.lifecycle.subscribe(handleLifecycle);
   return () => {
-    clearInterval(dateTimer);
+    clearInterval(timeCheckTimer);
     unsubscribeConnectivity();
     unsubscribeLifecycle();
   };

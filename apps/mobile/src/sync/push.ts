@@ -117,7 +117,10 @@ async function applyReply(tables: Repositories, sentRow: OutboxRow, reply: unkno
   if (row.kind === 'account' || row.kind === 'childDeletion') return;
   if (row.kind === 'contestAttempts') {
     await tables.contestEntries.put(reply as ContestEntry);
-    return tables.contestAttempts.remove(row.recordKey);
+    const attempt = await tables.contestAttempts.get(row.recordKey);
+    return attempt?.kind === 'daily'
+      ? tables.contestAttempts.put({ ...attempt, state: 'accepted' })
+      : tables.contestAttempts.remove(row.recordKey);
   }
   await getRepository(tables, row.kind).put(reply as RecordTypes[typeof row.kind]);
 }

@@ -12,6 +12,7 @@ import {
   FakeTokenStore,
 } from './device';
 import { FakeFileStore } from './fileStore';
+import { createSocketOpener, type FakeSocket } from './sockets';
 import { FakeSpeechRecognizer } from './speechRecognizer';
 import { FakeAppleSignIn, FakeVideoView } from './views';
 
@@ -20,6 +21,7 @@ export * from './clock';
 export * from './database';
 export * from './device';
 export * from './fileStore';
+export * from './sockets';
 export * from './speechRecognizer';
 export * from './views';
 
@@ -36,6 +38,8 @@ export interface FakeServices extends Services {
   reminders: FakeReminders;
   system: FakeSystem;
   appleSignIn: FakeAppleSignIn;
+  /** Every socket that was opened, oldest first. */
+  sockets: FakeSocket[];
 }
 
 /**
@@ -49,6 +53,7 @@ export async function createFakeServices(
     clock = new FakeClock(),
     connectivity = new FakeConnectivity(),
     appleSignIn = new FakeAppleSignIn(),
+    sockets = [],
   } = overrides;
   const fetch: Services['fetch'] = async (request) => {
     if (!overrides.fetch || !connectivity.state.isConnected) {
@@ -60,6 +65,8 @@ export async function createFakeServices(
 
   return {
     apiUrl: 'https://api.sankalp.test',
+    sockets,
+    openSocket: createSocketOpener(sockets),
     clock,
     database: overrides.database ?? (await createTestDatabase()),
     tokenStore: new FakeTokenStore(),

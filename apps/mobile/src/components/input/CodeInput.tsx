@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { CLASS_CODE_LENGTH, normalizeClassCode } from '../../domain/classCode';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { StyledText } from '../base/StyledText';
 import { FieldError } from './FieldError';
-
-export const CLASS_CODE_LENGTH = 6;
 
 interface CodeCellsProps {
   code: string;
@@ -60,7 +59,7 @@ export function CodeInput({
 
   // maxLength is not used: it would truncate a pasted code before its spaces are removed.
   function changeText(text: string): void {
-    onChange(text.replace(/\s/g, '').toUpperCase().slice(0, CLASS_CODE_LENGTH));
+    onChange(normalizeClassCode(text));
   }
 
   return (

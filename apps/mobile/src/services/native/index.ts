@@ -10,6 +10,7 @@ import { lifecycle } from './lifecycle';
 import { NativeVideoView } from './NativeVideoView';
 import { createReminders } from './reminders';
 import { sharing } from './sharing';
+import { openSocket } from './socket';
 import { NativeSpeechRecognizer } from './speechRecognizer';
 import { system } from './system';
 import { tokenStore } from './tokenStore';
@@ -19,6 +20,7 @@ export function createNativeServices(): Services {
   return {
     apiUrl: config.apiUrl,
     fetch: (request) => fetch(request),
+    openSocket,
     clock,
     database: new NativeDatabase(),
     tokenStore,

@@ -1,4 +1,88 @@
 import type { teacher as english } from '../en/teacher';
 import type { Translation } from '../translation';
 
-export const teacher: Translation<typeof english> = {};
+export const teacher: Translation<typeof english> = {
+  pupilCount_one: '{{count}} विद्यार्थी',
+  pupilCount_other: '{{count}} विद्यार्थी',
+  classes: {
+    title: 'मेरी कक्षाएँ',
+    loadFailed: 'कक्षाएँ नहीं खुल सकीं',
+    emptyTitle: 'अभी कोई कक्षा नहीं है',
+    emptyDescription: 'पहली कक्षा बनाइए और उसका कोड विद्यार्थियों को दीजिए।',
+    create: 'कक्षा बनाएँ',
+  },
+  form: {
+    name: 'कक्षा का नाम',
+    placeholder: 'जैसे, 5-बी',
+  },
+  code: {
+    title: 'कक्षा का कोड',
+    joinedCount: '{{memberCount}} जुड़े',
+    copy: 'कॉपी करें',
+    copied: 'कोड कॉपी हो गया',
+    invitation:
+      'संकल्प ऐप में {{className}} से जुड़िए: प्रतियोगिता खोलिए, “जुड़ें” दबाइए और यह कोड लिखिए: {{code}}',
+  },
+  manage: {
+    open: 'कक्षा के विकल्प',
+    rename: 'कक्षा का नाम बदलें',
+    regenerate: 'नया कोड बनाएँ',
+    regenerateTitle: 'कक्षा का कोड बदलें?',
+    regenerateDescription: '{{code}} काम करना बंद कर देगा। जुड़े हुए विद्यार्थी कक्षा में बने रहेंगे।',
+    regenerateConfirm: 'कोड बदलें',
+    delete: 'कक्षा हटाएँ',
+    deleteTitle: '{{className}} हटाएँ?',
+    deleteDescription:
+      'इसका कोड, विद्यार्थियों की सूची और परिणाम हमेशा के लिए मिट जाएँगे। विद्यार्थियों के अंक बने रहेंगे।',
+  },
+  members: {
+    title: 'विद्यार्थी',
+    loadFailed: 'विद्यार्थियों की सूची नहीं खुल सकी',
+    emptyTitle: 'अभी कोई नहीं जुड़ा',
+    emptyDescription: 'विद्यार्थी प्रतियोगिता टैब में कक्षा का कोड लिखकर जुड़ते हैं।',
+    joinedOn: '{{date}} से कक्षा में',
+    removeLabel: '{{name}} को हटाएँ',
+    removeTitle: '{{name}} को हटाएँ?',
+    removeDescription:
+      'यह नाम कक्षा और उसके परिणामों से हट जाएगा। दोबारा जुड़ने से रोकना हो तो नया कोड बनाइए।',
+    remove: 'हटाएँ',
+  },
+  contests: {
+    loadFailed: 'प्रतियोगिताएँ नहीं खुल सकीं',
+    upcoming_one: 'अगली प्रतियोगिता',
+    upcoming_other: 'अगली प्रतियोगिताएँ',
+    earlier: 'पिछली प्रतियोगिताएँ',
+    emptyTitle: 'अभी कोई प्रतियोगिता नहीं है',
+    emptyDescription: 'विषय और तारीख़ चुनिए। विद्यार्थियों को दस प्रश्न और पूरा दिन मिलेगा।',
+    cancel: 'प्रतियोगिता रद्द करें',
+    keep: 'रहने दें',
+    cancelDescription: 'विषय: {{topics}}। शुरू होने से पहले आप इसे रद्द कर सकते हैं।',
+    cancelled: 'प्रतियोगिता रद्द हो गई',
+    entryCount: '{{entryCount}} ने भाग लिया',
+  },
+  schedule: {
+    title: 'प्रतियोगिता तय करें',
+    topics: 'विषय',
+    chosenCount: '{{topicCount}} चुने',
+    loadFailed: 'विषय नहीं खुल सके',
+    date: 'तारीख़ · {{month}}',
+    submit: '{{date}} के लिए तय करें',
+    done: 'प्रतियोगिता {{date}} को होगी',
+  },
+  results: {
+    title: 'परिणाम · {{date}}',
+    fallbackTitle: 'परिणाम',
+    loadFailed: 'परिणाम नहीं खुल सके',
+    turnout: '{{pupilCount}} में से {{entryCount}} ने भाग लिया',
+    ranking: 'क्रम-सूची',
+    noEntries: 'अभी किसी ने भाग नहीं लिया।',
+    noFinalEntries: 'किसी ने भाग नहीं लिया।',
+    seeAll: 'सभी परिणाम और प्रश्न',
+    absent: 'अभी भाग नहीं लिया',
+    finalAbsent: 'भाग नहीं लिया',
+    questions: 'प्रश्नवार परिणाम',
+    correctCount: '{{entryCount}} में से {{correctCount}} सही',
+    answer: 'उत्तर: {{answer}}',
+    export: 'CSV फ़ाइल भेजें',
+  },
+};

@@ -9,6 +9,8 @@ import (
 	"os"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 
@@ -50,8 +52,16 @@ func runServe(ctx context.Context, _ []string) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return application.RunBackgroundWork(ctx, settings.RedisURL) })
 	group.Go(func() error { return listenAndServe(ctx, logger, settings.HTTPAddress, application.NewRouter()) })
-	group.Go(func() error { return listenAndServe(ctx, logger, settings.MetricsAddress, promhttp.Handler()) })
+	group.Go(func() error { return listenAndServe(ctx, logger, settings.MetricsAddress, newMetricsRouter()) })
 	return group.Wait()
+}
+
+// newMetricsRouter also serves Go's profiles under /debug/pprof, so its listener must stay private.
+func newMetricsRouter() http.Handler {
+	router := chi.NewRouter()
+	router.Handle("/metrics", promhttp.Handler())
+	router.Mount("/debug", middleware.Profiler())
+	return router
 }
 
 func listenAndServe(ctx context.Context, logger *slog.Logger, address string, handler http.Handler) error {

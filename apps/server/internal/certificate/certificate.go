@@ -17,7 +17,7 @@ import (
 )
 
 const (
-	// A rendering takes a core and an uncompressed image, so the others wait for their turn.
+	// A rendering takes a whole core, so the others wait for their turn.
 	maxConcurrentRenderCount = 2
 	revisionByteCount        = 6
 )

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"image"
 	"image/color"
-	"image/draw"
 	"image/png"
 	"strconv"
 	"time"
@@ -74,9 +73,9 @@ func Render(inscription Inscription) ([]byte, error) {
 	if err != nil {
 		return nil, fmt.Errorf("decode certificate template: %w", err)
 	}
-	canvas, isDrawable := template.(draw.Image)
-	if !isDrawable {
-		return nil, fmt.Errorf("certificate template is a %T, expected a draw.Image", template)
+	canvas, isPaletted := template.(*image.Paletted)
+	if !isPaletted {
+		return nil, fmt.Errorf("certificate template is a %T, expected a paletted image", template)
 	}
 	for _, line := range layOutLines(inscription) {
 		drawLine(canvas, line)

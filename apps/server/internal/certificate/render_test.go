@@ -78,7 +78,7 @@ func TestRender_WidestName_StaysWithinMaxNameWidth(t *testing.T) {
 func TestRender_Rank_ChangesOnlyTheSeal(t *testing.T) {
 	sealBounds := image.Rect(740, 876, 884, 1020)
 
-	changedBounds := findChangedBounds(renderImage(t, "Asha", nil), renderImage(t, "Asha", new(100)))
+	changedBounds := findChangedBounds(renderImage(t, "Asha", new(7)), renderImage(t, "Asha", new(100)))
 
 	assert.False(t, changedBounds.Empty())
 	assert.True(t, changedBounds.In(sealBounds), "changed pixels span %v", changedBounds)

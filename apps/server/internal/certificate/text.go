@@ -3,7 +3,6 @@ package certificate
 import (
 	"image"
 	"image/color"
-	"image/draw"
 	"math"
 
 	"github.com/go-text/typesetting/di"
@@ -30,7 +29,7 @@ type textLine struct {
 	size     float32
 	// maxWidth, if set, reduces size until the line fits.
 	maxWidth float32
-	color    color.Color
+	color    color.RGBA
 }
 
 // positionedGlyph has its offsets in ems from the start of the baseline, with y upward.
@@ -73,7 +72,7 @@ func shapeSpans(spans []textSpan) (glyphs []positionedGlyph, width float32) {
 	return glyphs, width
 }
 
-func drawLine(canvas draw.Image, line textLine) {
+func drawLine(canvas *image.Paletted, line textLine) {
 	glyphs, widthEms := shapeSpans(line.spans)
 	size := line.size
 	if line.maxWidth > 0 && widthEms*size > line.maxWidth {
@@ -93,7 +92,9 @@ func drawLine(canvas draw.Image, line textLine) {
 		originY := baseline - glyph.y*sizePixels - float32(bounds.Min.Y)
 		traceGlyph(rasterizer, glyph, originX, originY, sizePixels)
 	}
-	rasterizer.Draw(canvas, bounds, image.NewUniform(line.color), image.Point{})
+	mask := image.NewAlpha(bounds)
+	rasterizer.Draw(mask, bounds, image.Opaque, image.Point{})
+	fillMask(canvas, mask, line.color)
 }
 
 func traceGlyph(rasterizer *vector.Rasterizer, glyph positionedGlyph, originX, originY, sizePixels float32) {

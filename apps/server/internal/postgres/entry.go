@@ -2,6 +2,9 @@ package postgres
 
 import (
 	"context"
+	"strconv"
+	"strings"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -19,8 +22,25 @@ func (s *Store) ListRegisteredRoundIDs(ctx context.Context, childID uuid.UUID) (
 }
 
 func (s *Store) InsertAttempt(ctx context.Context, attempt contest.Attempt) (bool, error) {
-	rowCount, err := s.queries.InsertAttempt(ctx, attempt.ChildID, attempt.RoundID, attempt.ContestID, attempt.StartedAt)
-	return rowCount > 0, mapMissingReference(err, "child", attempt.ChildID)
+	isInserted, err := s.attemptWriter.write(ctx, attempt)
+	return isInserted, mapMissingReference(err, "child", attempt.ChildID)
+}
+
+func (s *Store) insertAttempts(ctx context.Context, attempts []contest.Attempt) ([]bool, error) {
+	var childIDs, roundIDs, contestIDs []uuid.UUID
+	var startTimes []time.Time
+	for _, attempt := range attempts {
+		childIDs = append(childIDs, attempt.ChildID)
+		roundIDs = append(roundIDs, attempt.RoundID)
+		contestIDs = append(contestIDs, attempt.ContestID)
+		startTimes = append(startTimes, attempt.StartedAt)
+	}
+	insertedIndexes, err := s.queries.InsertAttempts(ctx, childIDs, roundIDs, contestIDs, startTimes)
+	isInserted := make([]bool, len(attempts))
+	for _, index := range insertedIndexes {
+		isInserted[index] = true
+	}
+	return isInserted, err
 }
 
 func (s *Store) GetAttempt(ctx context.Context, childID, roundID uuid.UUID) (contest.Attempt, error) {
@@ -29,7 +49,36 @@ func (s *Store) GetAttempt(ctx context.Context, childID, roundID uuid.UUID) (con
 }
 
 func (s *Store) InsertEntry(ctx context.Context, submission contest.Submission) (*contest.Entry, error) {
-	return s.entryWriter.insert(ctx, submission)
+	entry, err := s.entryWriter.write(ctx, submission)
+	return entry, mapMissingReference(err, "child", submission.ChildID)
+}
+
+func (s *Store) insertEntries(ctx context.Context, submissions []contest.Submission) ([]*contest.Entry, error) {
+	var params db.InsertEntriesParams
+	for _, submission := range submissions {
+		params.ChildIds = append(params.ChildIds, submission.ChildID)
+		params.ParentIds = append(params.ParentIds, submission.ParentID)
+		params.RoundIds = append(params.RoundIds, submission.RoundID)
+		params.ContestIds = append(params.ContestIds, submission.ContestID)
+		params.Answers = append(params.Answers, formatArrayLiteral(submission.Answers))
+		params.Scores = append(params.Scores, submission.Score)
+		params.DurationsMs = append(params.DurationsMs, submission.DurationMs)
+		params.MinDurationsMs = append(params.MinDurationsMs, submission.MinDurationMs)
+		params.SubmissionTimes = append(params.SubmissionTimes, submission.SubmittedAt)
+	}
+	rows, err := s.queries.InsertEntries(ctx, params)
+	entries := make([]*contest.Entry, len(submissions))
+	for _, row := range rows {
+		entry := submissions[row.BatchIndex].Entry
+		entry.DurationMs = row.DurationMs
+		entries[row.BatchIndex] = &entry
+	}
+	return entries, err
+}
+
+// formatArrayLiteral is needed because unnest would flatten an array of arrays.
+func formatArrayLiteral(values []int) string {
+	return "{" + strings.Join(convertRows(values, strconv.Itoa), ",") + "}"
 }
 
 func (s *Store) GetEntry(ctx context.Context, parentID, childID, roundID uuid.UUID) (contest.Entry, error) {

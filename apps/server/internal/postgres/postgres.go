@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"sankalp.org/server/internal/apperror"
+	"sankalp.org/server/internal/contest"
 	"sankalp.org/server/internal/postgres/db"
 )
 
@@ -19,9 +20,12 @@ const connectTimeout = 5 * time.Second
 
 // Store implements every Store interface on one connection pool.
 type Store struct {
-	pool        *pgxpool.Pool
-	queries     *db.Queries
-	entryWriter *entryWriter
+	pool    *pgxpool.Pool
+	queries *db.Queries
+
+	attemptWriter *batchWriter[contest.Attempt, bool]
+	entryWriter   *batchWriter[contest.Submission, *contest.Entry]
+	stopWriters   context.CancelFunc
 }
 
 // Open connects to the database at databaseURL, with at most poolSize connections.
@@ -45,13 +49,16 @@ func Open(ctx context.Context, databaseURL string, poolSize int32) (*Store, erro
 		pool.Close()
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	queries := db.New(pool)
-	return &Store{pool: pool, queries: queries, entryWriter: startEntryWriter(queries)}, nil
+	writerContext, stopWriters := context.WithCancel(context.WithoutCancel(ctx))
+	store := &Store{pool: pool, queries: db.New(pool), stopWriters: stopWriters}
+	store.attemptWriter = startBatchWriter(writerContext, store.insertAttempts)
+	store.entryWriter = startBatchWriter(writerContext, store.insertEntries)
+	return store, nil
 }
 
 // Close waits for the running queries, and closes the connections.
 func (s *Store) Close() {
-	s.entryWriter.stop()
+	s.stopWriters()
 	s.pool.Close()
 }
 

@@ -43,8 +43,23 @@ INSERT INTO registrations (child_id, round_id) VALUES ($1, $2) ON CONFLICT DO NO
 -- name: ListRegisteredRoundIDs :many
 SELECT round_id FROM registrations WHERE child_id = $1;
 
--- name: InsertAttempt :execrows
-INSERT INTO attempts (child_id, round_id, contest_id, started_at) VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING;
+-- name: InsertAttempts :many
+-- Returns the indexes of the attempts that were stored. See InsertEntries.
+WITH batch AS (
+    SELECT generate_subscripts(@child_ids::uuid[], 1) - 1 AS batch_index,
+        unnest(@child_ids::uuid[]) AS child_id,
+        unnest(@round_ids::uuid[]) AS round_id,
+        unnest(@contest_ids::uuid[]) AS contest_id,
+        unnest(@start_times::timestamptz[]) AS started_at
+), accepted AS (
+    SELECT DISTINCT ON (child_id, round_id) * FROM batch ORDER BY child_id, round_id, batch_index
+), inserted AS (
+    INSERT INTO attempts (child_id, round_id, contest_id, started_at)
+    SELECT child_id, round_id, contest_id, started_at FROM accepted
+    ON CONFLICT (child_id, round_id) DO NOTHING
+    RETURNING child_id, round_id
+)
+SELECT accepted.batch_index::integer FROM inserted JOIN accepted USING (child_id, round_id);
 
 -- name: GetAttempt :one
 SELECT * FROM attempts WHERE child_id = $1 AND round_id = $2;
@@ -83,7 +98,7 @@ WITH submissions AS (
     ON CONFLICT (child_id, round_id) DO NOTHING
     RETURNING child_id, round_id, duration_ms
 )
-SELECT accepted.batch_index::integer, inserted.duration_ms FROM inserted JOIN accepted USING (child_id, round_id);
+SELECT accepted.batch_index::integer AS batch_index, inserted.duration_ms FROM inserted JOIN accepted USING (child_id, round_id);
 
 -- name: GetEntry :one
 SELECT e.contest_id, e.answers, e.score, e.duration_ms, e.submitted_at, r.rank

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Stage } from './domain/types';
 
 export type HomeTabParams = {
   Learn: undefined;
@@ -25,6 +26,9 @@ export type RootStackParams = {
   VerseReview: { lessonId: string };
 
   CardReveal: undefined;
+  Booklet: undefined;
+  BookletTopic: { stage: Stage; topicId: number };
+  Certificate: { childId: string; certificateId: string };
 
   JoinClass: undefined;
   ContestRunner: { contestId: string };
@@ -37,6 +41,7 @@ export type RootStackParams = {
   ClassResults: { classId: string; contestId: string };
 
   AccountSettings: undefined;
+  Credits: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

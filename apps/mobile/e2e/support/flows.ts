@@ -12,3 +12,12 @@ export async function passParentGate(page: Page): Promise<void> {
   }
   await page.getByRole('button', { name: /^(Open|खोलें)$/ }).click();
 }
+
+/** Steps through the reveal that opens on Home after a card is earned. It ends on Rewards. */
+export async function finishCardReveal(page: Page): Promise<void> {
+  const nextButton = page.getByRole('button', { name: 'Next card' });
+  const albumButton = page.getByRole('button', { name: 'See my album' });
+  await nextButton.or(albumButton).waitFor();
+  while (await nextButton.isVisible()) await nextButton.click();
+  await albumButton.click();
+}

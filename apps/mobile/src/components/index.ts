@@ -26,6 +26,7 @@ export * from './images/Illustration';
 export * from './images/MediaImage';
 export * from './images/ProfileFigure';
 export * from './images/TopicEmblem';
+export * from './input/ChoiceGroup';
 export * from './input/ClassNumberPicker';
 export * from './input/CodeInput';
 export * from './input/FieldError';

@@ -1,10 +1,15 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type IconComponent } from '../components';
 import type { HomeTabParams } from '../routes';
 import { LearnScreen } from '../screens/learn/LearnScreen';
+import { RewardsScreen } from '../screens/rewards/RewardsScreen';
+import { useCardRevealOnFocus } from '../screens/rewards/useCardRevealOnFocus';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
@@ -20,12 +25,23 @@ function createIconRenderer(TabIcon: IconComponent) {
 
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
+  useCardRevealOnFocus();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
         name="Learn"
         component={LearnScreen}
         options={{ title: t('common.tabs.learn'), tabBarIcon: createIconRenderer(BookOpen) }}
+      />
+      <Tabs.Screen
+        name="Rewards"
+        component={RewardsScreen}
+        options={{ title: t('common.tabs.rewards'), tabBarIcon: createIconRenderer(Award) }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t('common.tabs.settings'), tabBarIcon: createIconRenderer(Settings) }}
       />
     </Tabs.Navigator>
   );

@@ -12,10 +12,12 @@ import { selectAuthState } from '../store/selectors/session';
 import { noticeShown } from '../store/statusSlice';
 import type { RootState } from '../store/store';
 import { useNavigationTheme } from '../theme';
+import { accountScreens } from './accountScreens';
 import { familyScreens } from './familyScreens';
 import { ParentGateProvider } from './ParentGateProvider';
 import { Stack } from './stack';
 import { teacherScreens } from './teacherScreens';
+import { useReminderSchedule } from './useReminderSchedule';
 
 type Flow = 'welcome' | 'roleChoice' | 'firstChild' | 'family' | 'teacher';
 
@@ -58,6 +60,7 @@ function NoticePresenter(): null {
 export function RootNavigator(): ReactElement {
   const flow = useAppSelector(selectFlow);
   const navigationRef = useNavigationContainerRef<RootStackParams>();
+  useReminderSchedule();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -67,7 +70,10 @@ export function RootNavigator(): ReactElement {
       <NoticePresenter />
       <ParentGateProvider navigationRef={navigationRef}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Group navigationKey={flow}>{SCREENS_BY_FLOW[flow]}</Stack.Group>
+          <Stack.Group navigationKey={flow}>
+            {SCREENS_BY_FLOW[flow]}
+            {flow !== 'welcome' && accountScreens}
+          </Stack.Group>
         </Stack.Navigator>
       </ParentGateProvider>
     </NavigationContainer>

@@ -1,4 +1,4 @@
-import type { Stage } from '../domain/types';
+import type { Card, Stage } from '../domain/types';
 
 const lightColors = {
   screenBackground: '#FFFFFF',
@@ -95,6 +95,19 @@ export const topicColorsByScheme: Record<ColorScheme, readonly TopicColors[]> = 
     { tint: '#1E2E1D', accent: '#8CC678' },
     { tint: '#27273C', accent: '#A9B3F2' },
   ],
+};
+
+export interface CardFrameColors {
+  gradient: string[];
+  paper: string;
+  ornament: string;
+}
+
+/** A card looks the same in both schemes. */
+export const cardFrameColors: Record<Card['rarity'], CardFrameColors> = {
+  common: { gradient: ['#E8B48A', '#B5683A', '#DDA173'], paper: '#FFF6EC', ornament: '#9A4F24' },
+  rare: { gradient: ['#9FC4F5', '#3559B5', '#7FA8EC'], paper: '#F1F6FF', ornament: '#3559B5' },
+  epic: { gradient: ['#FFE9A3', '#DB8E12', '#FFD668'], paper: '#FFF8E4', ornament: '#A96500' },
 };
 
 export const confettiColors = ['#F4A62A', '#E4607F', '#5B9BE0', '#5FAE55'] as const;

@@ -15,7 +15,8 @@ import {
 import { getErrorCode } from '../../api/errors';
 import { useLanguage } from '../../i18n';
 import type { RequestCredential } from '../../services';
-import { useAppDispatch, useDependencies } from '../../store/hooks';
+import { useAppDispatch, useDependencies, useRunThunk } from '../../store/hooks';
+import { openPrivacyPolicy } from '../../store/thunks/links';
 import { signIn } from '../../store/thunks/session';
 
 const MAX_COMPACT_HEIGHT = 700;
@@ -26,7 +27,8 @@ export function WelcomeScreen(): ReactElement {
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
-  const { services, api } = useDependencies();
+  const runThunk = useRunThunk();
+  const { services } = useDependencies();
   const { height } = useWindowDimensions();
   const isCompact = height <= MAX_COMPACT_HEIGHT;
   const [isBusy, setIsBusy] = useState(false);
@@ -55,7 +57,7 @@ export function WelcomeScreen(): ReactElement {
       <TouchTarget
         role="link"
         accessibilityLabel={t('onboarding.welcome.privacy')}
-        onPress={() => services.system.openUrl(api.resolveUrl(`/privacy#${language}`))}
+        onPress={() => runThunk(openPrivacyPolicy(language))}
         className="-my-2 justify-center self-center px-4"
       >
         <StyledText variant="labelMedium" color="foregroundMuted" className="underline">

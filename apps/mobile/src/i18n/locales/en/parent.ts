@@ -1,1 +1,47 @@
-export const parent = {} as const;
+export const parent = {
+  title: 'Parent area',
+  unknownTask: 'A home task',
+  pending: {
+    title_one: 'Did {{name}} do this?',
+    title_other: 'Did {{name}} do these?',
+    points_one: '+{{points}} points',
+    points_other: '+{{points}} points each',
+    promisedToday: 'Promised today',
+    promisedOn: 'Promised on {{day}}',
+    daysLeft_one: '{{count}} day left',
+    daysLeft_other: '{{count}} days left',
+    confirm: 'Confirm',
+    notYet: 'Not yet',
+    confirmed: '+{{points}} points for {{name}}',
+    kept_one: 'Still waiting. Today is the last day.',
+    kept_other: 'Still waiting. There are {{count}} days left.',
+    emptyTitle: 'No tasks to confirm',
+    emptyDescription: 'Each resolve that {{name}} makes in a lesson appears here.',
+  },
+  progress: 'Progress by topic',
+  history: {
+    title: 'Recent home tasks',
+    confirmed: 'Confirmed on {{date}}',
+    expired: 'Promised on {{date}} · time ran out',
+  },
+  classes: {
+    title: 'School classes',
+    visibility: 'The teacher sees {{name}}’s results',
+    leave: 'Leave',
+    leaveNamed: 'Leave {{className}}',
+    leaveTitle: 'Leave {{className}}?',
+    leaveDescription:
+      '{{name}} will no longer get this class’s weekly contests. Points stay, and the class code lets you join again.',
+    leaveConfirm: 'Leave class',
+    left: '{{name}} has left {{className}}',
+  },
+  speechModel: {
+    title: 'Get speaking practice',
+    description:
+      '“Now you say it” needs this phone’s Hindi speech pack. Download it once; voices stay on the phone.',
+    requested: 'The phone will download the speech pack.',
+    failed: 'The phone could not download the speech pack. Try again on Wi-Fi.',
+  },
+  editProfile: 'Edit {{name}}’s profile',
+  settings: 'Settings and account',
+} as const;

@@ -1,7 +1,7 @@
 import { getErrorCode, type ErrorCode } from '../api/errors';
 import type { ProblemCode } from '../domain/types';
 import type { Clock } from '../services';
-import { Backoff } from './backoff';
+import { Backoff, MAX_RETRY_DELAY_MS } from './backoff';
 import { pullContent, pullDailyContests } from './pullContent';
 import { pullFamily } from './pullFamily';
 import { OutboxSender } from './push';
@@ -80,7 +80,8 @@ export class SyncLoop {
       this.listener.onCycleEnded(
         signal.aborted ? { errorCode: null, hasUnsentRows: false } : result,
       );
-      if (!signal.aborted) this.scheduleRetry(startTimeMs);
+      const needsRetry = result.hasUnsentRows || result.errorCode !== null;
+      if (needsRetry && !signal.aborted) this.scheduleRetry(startTimeMs);
     }
     this.runningCycles = null;
   }
@@ -116,8 +117,8 @@ export class SyncLoop {
 
   private scheduleRetry(cycleStartTimeMs: number): void {
     const retryTimeMs = this.backoff.getNextRetryTimeMs(cycleStartTimeMs);
-    if (retryTimeMs === Infinity) return;
-    const delayMs = Math.max(0, retryTimeMs - this.deviceClock.getTimeMs());
-    this.retryTimer = setTimeout(() => this.requestCycle(), delayMs);
+    // The upper bound also covers a device clock that was changed during the cycle.
+    const delayMs = Math.min(MAX_RETRY_DELAY_MS, retryTimeMs - this.deviceClock.getTimeMs());
+    this.retryTimer = setTimeout(() => this.requestCycle(), Math.max(0, delayMs));
   }
 }

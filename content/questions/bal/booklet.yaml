@@ -1,7 +1,7 @@
 - key: b01
   topicId: 1
   prompt:
-    hi: तुम गृहकार्य करना भूल गए। शिक्षिका पूछें, तो क्या कहना ठीक है?
+    hi: तुम्हारा गृहकार्य भूल से रह गया। शिक्षिका पूछें, तो क्या कहना ठीक है?
     en: You forgot to do your homework. What should you tell the teacher?
   options:
     - hi: कॉपी घर पर ही छूट गई है
@@ -24,7 +24,7 @@
   options:
     - hi: बड़ों के सामने बोलने से
       en: Speaking in front of elders
-    - hi: सच को चुभाकर कहने से
+    - hi: कड़वे ढंग से सच कहने से
       en: Telling the truth hurtfully
     - hi: अपनी गलती मान लेने से
       en: Admitting our own mistakes
@@ -73,14 +73,14 @@
 - key: b05
   topicId: 3
   prompt:
-    hi: लगता है शिक्षक ने जोड़ में गलती की है। आदर से कैसे बताओगे?
+    hi: लगता है शिक्षक ने जोड़ में गलती की है। आदर से कैसे बताएँ?
     en: You think your teacher has added wrongly. How do you say so respectfully?
   options:
     - hi: हाथ उठाकर विनम्रता से पूछकर
       en: Raise a hand and ask
     - hi: पीछे से ज़ोर से गलती बताकर
       en: Shout it from the back
-    - hi: साथी के कान में कहकर हँसकर
+    - hi: साथी के साथ उनकी हँसी उड़ाकर
       en: Giggle with a friend
     - hi: बिना पूछे उनका लिखा मिटाकर
       en: Rub it out without asking
@@ -109,7 +109,7 @@
 - key: b07
   topicId: 4
   prompt:
-    hi: मैदान से खेलकर आए हो और खाना परोसा है। पहले क्या करोगे?
+    hi: मैदान से लौटते ही खाना परोस दिया गया। पहले क्या करना चाहिए?
     en: You come in from playing and lunch is served. What comes first?
   options:
     - hi: कमीज़ से हाथ पोंछना
@@ -280,7 +280,7 @@
       en: Only the grown-ups
     - hi: केवल पास के घरों की
       en: Only the nearest houses
-    - hi: वहाँ आने वाले सबकी
+    - hi: वहाँ आने वाले हर व्यक्ति की
       en: Everyone who uses it
   correctIndex: 3
   explanation:

@@ -82,7 +82,7 @@
       en: Loudly, before everyone
     - hi: उस पर चुटकुला बनाकर
       en: By making a joke of it
-    - hi: दाग की ओर देख हँसकर
+    - hi: उँगली दिखाकर हँसते हुए
       en: By pointing and laughing
   correctIndex: 0
   explanation:
@@ -325,7 +325,7 @@
 - key: c19
   topicId: 4
   prompt:
-    hi: कटे फलों पर मक्खियाँ बैठी हैं। क्या करना ठीक है?
+    hi: ठेले पर रखे कटे फलों पर मक्खियाँ बैठी हैं। क्या करना ठीक है?
     en: Flies are sitting on cut fruit at a stall. What is wise?
   options:
     - hi: मक्खियाँ उड़ाकर खाना
@@ -384,7 +384,7 @@
   options:
     - hi: आखिरी रात पूरी कविता रट लेना
       en: All of it on the very last night
-    - hi: रोज़ दो पंक्तियाँ और दोहराना
+    - hi: रोज़ दो पंक्तियाँ सीखकर दोहराना
       en: Two lines daily, with revision
     - hi: पहले दिन पढ़कर फिर छोड़ देना
       en: One reading on the first day
@@ -469,7 +469,7 @@
 - key: c27
   topicId: 6
   prompt:
-    hi: थाली में सबके लिए एक-एक लड्डू है। अपना खाकर भी मन नहीं भरा। क्या करोगे?
+    hi: थाली में सबके लिए एक-एक लड्डू है। अपना खाकर भी मन नहीं भरा। क्या करना चाहिए?
     en: There is one laddu each. You have had yours and want more. What is right?
   options:
     - hi: बाकी दूसरों के लिए छोड़ना
@@ -505,7 +505,7 @@
 - key: c29
   topicId: 6
   prompt:
-    hi: उत्तर तुम्हें आता है, पर शिक्षक ने किसी और से पूछा है। क्या करोगे?
+    hi: उत्तर तुम्हें आता है, पर शिक्षक ने किसी और से पूछा है। क्या करना चाहिए?
     en: You know the answer, but the teacher asked someone else. What should you do?
   options:
     - hi: उससे पहले बोल देना
@@ -559,16 +559,16 @@
 - key: c32
   topicId: 7
   prompt:
-    hi: “छायामन्यस्य कुर्वन्ति” किनके बारे में कहा गया है?
-    en: “Chāyāmanyasya kurvanti”, they give shade to others, is said of what?
+    hi: “छायामन्यस्य कुर्वन्ति” वाले श्लोक में दूसरों को छाया कौन देते हैं?
+    en: In “chāyāmanyasya kurvanti”, what gives shade to others?
   options:
-    - hi: पेड़ों के
+    - hi: पेड़
       en: Trees
-    - hi: बादलों के
+    - hi: बादल
       en: Clouds
-    - hi: पहाड़ों के
+    - hi: पहाड़
       en: Mountains
-    - hi: छातों के
+    - hi: छाते
       en: Umbrellas
   correctIndex: 0
   explanation:
@@ -577,7 +577,7 @@
 - key: c33
   topicId: 7
   prompt:
-    hi: पिकनिक पर कूड़ेदान नहीं है। खाली पैकेटों का क्या करोगे?
+    hi: पिकनिक पर कूड़ेदान नहीं है। खाली पैकेटों का क्या करना चाहिए?
     en: There is no bin at a picnic spot. What should you do with wrappers?
   options:
     - hi: साथ लाकर कूड़ेदान में डालना
@@ -590,7 +590,7 @@
       en: Float them down the river
   correctIndex: 0
   explanation:
-    hi: छोड़ा या जलाया गया प्लास्टिक मिट्टी, हवा और जानवरों को नुकसान देता है।
+    hi: छोड़ा या जलाया गया प्लास्टिक मिट्टी, हवा और जानवरों को नुकसान पहुँचाता है।
     en: Dumped or burnt plastic harms soil, air and animals.
 - key: c34
   topicId: 7
@@ -631,7 +631,7 @@
 - key: c36
   topicId: 8
   prompt:
-    hi: पानी के नल पर कतार लगी है और दोस्त आगे खड़ा है। तुम कहाँ लगोगे?
+    hi: पानी के नल पर कतार लगी है और दोस्त आगे खड़ा है। तुम्हें कहाँ लगना चाहिए?
     en: There is a queue at the tap, with your friend in front. Where do you join?
   options:
     - hi: दोस्त के ठीक पीछे
@@ -667,7 +667,7 @@
 - key: c38
   topicId: 8
   prompt:
-    hi: “तिनके मिलकर रस्सी बनते हैं” से कौन-सी कहावत मिलती है?
+    hi: “तिनके मिलकर रस्सी बनते हैं” से कौन-सी कहावत मेल खाती है?
     en: Which proverb matches “blades of grass together make a rope”?
   options:
     - hi: जैसी करनी वैसी भरनी
@@ -703,7 +703,7 @@
 - key: c40
   topicId: 8
   prompt:
-    hi: पुराने किले की दीवार पर दोस्त नाम खोदना चाहता है। तुम क्या कहोगे?
+    hi: पुराने किले की दीवार पर दोस्त नाम खोदना चाहता है। उससे क्या कहना चाहिए?
     en: A friend wants to scratch his name on an old fort. What should you say?
   options:
     - hi: मत लिखो, यह सबकी धरोहर है

@@ -1,5 +1,5 @@
 import {
-  Ball,
+  ContactShadow,
   FarmField,
   Figure,
   ForegroundLeaves,
@@ -7,6 +7,8 @@ import {
   Group,
   HockeyStick,
   Scene,
+  Shaded,
+  palette,
 } from '../../kit';
 import { balCast } from './parts/balCast';
 import { Brick } from './parts/outdoorProps';
@@ -35,7 +37,10 @@ export function BrickDribblingScene() {
           </Group>
         }
       />
-      <Ball x={730} y={866} scale={0.5} />
+      <Group x={730} y={866}>
+        <ContactShadow radius={22} />
+        <Shaded d="M-22 -22a22 22 0 1 0 44 0a22 22 0 1 0 -44 0Z" fill={palette.cream} />
+      </Group>
       <ForegroundLeaves x={-30} y={980} scale={0.7} />
     </Scene>
   );

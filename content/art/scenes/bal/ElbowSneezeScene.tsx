@@ -44,7 +44,7 @@ export function ElbowSneezeScene() {
         poseOverrides={{
           leanAngle: 6,
           headAngle: 10,
-          nearArm: { elbow: [40, -200], wrist: [108, -166], hand: 'relaxed' },
+          nearArm: { elbow: [56, -222], wrist: [122, -184], hand: 'relaxed' },
         }}
       />
       <ForegroundLeaves x={1230} y={970} mirrored scale={0.7} />

@@ -39,7 +39,7 @@ export function FerryReadingScene() {
         scale={0.86}
         pose="holdPole"
         expression="calm"
-        heldProp={<Stroke d="M14 -230L-18 258" color={palette.marigold} width={12} />}
+        heldProp={<Stroke d="M14 -230L-26 380" color={palette.marigold} width={12} />}
       />
       <Shaded
         d="M50 600Q180 740 600 740T1150 600Q1110 860 900 866H300Q90 860 50 600Z"

@@ -8,7 +8,7 @@ pictureDescription:
   en: The teacher sprays a mist of water while Rayan shows how to sneeze into an elbow.
 story:
   hi: |-
-    सोमवार को रयान छींका। बुधवार को उसके बगल वाली दिव्या। शुक्रवार तक पूरी बेंच सुड़क रही थी। “मंगलूरु की बारिश का कसूर है,” रयान बोला।
+    सोमवार को रयान छींका। बुधवार को उसके पास बैठने वाली दिव्या। शुक्रवार तक पूरी बेंच नाक सुड़क रही थी। “मंगलूरु की बारिश का कसूर है,” रयान बोला।
 
     टीचर ने दूर फ़र्श पर अखबार बिछाया और पानी की बोतल से फुहार छोड़ी। फुस्स! अखबार पर छींटे ही छींटे। “छींक भी ऐसे ही उड़ती है, कीटाणु साथ लेकर।” फिर उन्होंने बोतल के आगे रूमाल रखा। इस बार एक बूँद भी नहीं पहुँची।
 
@@ -106,15 +106,15 @@ questions:
       en: Vijṛmbhaṇa is a yawn, which should be covered too.
   - key: q4
     prompt:
-      hi: छींक हथेली में आ गई और अब खाना बाँटना है। पहले क्या करोगे?
+      hi: छींक हथेली में आ गई और अब खाना बाँटना है। पहले क्या करना चाहिए?
       en: You sneezed into your palm and are about to share food. What comes first?
     options:
       - hi: कपड़ों से हाथ पोंछना
-        en: Wiping them on your clothes
+        en: Wiping hands on your clothes
       - hi: फूँककर हाथ सुखाना
-        en: Blowing on them to dry
+        en: Blowing your hands dry
       - hi: दोनों हाथ रगड़ लेना
-        en: Rubbing them together
+        en: Rubbing your hands together
       - hi: साबुन से हाथ धोना
         en: Washing your hands with soap
     correctIndex: 3

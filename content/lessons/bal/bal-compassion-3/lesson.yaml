@@ -20,7 +20,7 @@ story:
 
     One morning Faizan had a sore throat, and his voice came out as a croak. “Frog!” someone yelled. The bus croaked all the way from Dal Lake to school. Faizan tried to laugh, but could not. He turned to the window.
 
-    In the glass he saw Aamir, the only one not laughing. “Why didn’t you?” he asked when they got off. “I know how it feels.”
+    In the glass he saw Aamir, the only one not laughing. “Why didn’t you laugh?” he asked when they got off. “I know how it feels.”
 
     “I’m sorry, Aamir.” He had not used that name all year. Frog lasted for weeks. Faizan thought of plenty of names to call back, and did not say one.
 verse:
@@ -104,7 +104,7 @@ questions:
         en: Treat people just as they treat you
       - hi: अपना दुख कभी किसी से न कहो
         en: Never tell anyone your troubles
-      - hi: जो खुद को बुरा लगे, औरों से न करो
+      - hi: जो खुद को बुरा लगे, औरों के साथ न करो
         en: Don’t do what you would hate done to you
       - hi: दूसरों के काम में कभी मत पड़ो
         en: Stay out of other people’s affairs
@@ -131,7 +131,7 @@ questions:
       en: Sarvasva is the whole of something. One rule sums up right conduct.
   - key: q4
     prompt:
-      hi: तुम्हें खेल से बाहर रखा जाना बुरा लगता है। नया बच्चा खेलने आए, तो क्या करोगे?
+      hi: तुम्हें खेल से बाहर रखा जाना बुरा लगता है। नया बच्चा खेलने आए, तो क्या करना चाहिए?
       en: You hate being left out of games. What should you do when a new child asks to play?
     options:
       - hi: उसे टीम में ले लेना

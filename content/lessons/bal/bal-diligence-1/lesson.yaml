@@ -78,11 +78,11 @@ verse:
     en: Hitopadesha, Prologue 36
   edition: GRETIL e-text numbering (0.36); printed editions differ by a few verses
 practice:
-  hi: आज मुझे पंद्रह मिनट उस काम का अभ्यास करना है, जिसमें अच्छा बनने का मेरा सपना है।
+  hi: आज मुझे पंद्रह मिनट उस काम का अभ्यास करना है, जिसमें आगे बढ़ना मेरा सपना है।
   en: Today I will spend fifteen minutes practising something I dream of doing well.
 homeTask:
   hi: कोई एक हुनर चुनो और पंद्रह मिनट उसका अभ्यास करके दिखाओ।
-  en: Choose one skill and practise it for fifteen minutes.
+  en: Choose one skill and let someone at home watch you practise it for fifteen minutes.
 questions:
   - key: q1
     prompt:
@@ -125,7 +125,7 @@ questions:
     options:
       - hi: बलवान से दूर रहना चाहिए
         en: Keep away from the strong
-      - hi: बलवान को भी मेहनत करनी है
+      - hi: बलवान को भी जुटना पड़ता है
         en: Even the strong must work
       - hi: सोते हुए को जगाना नहीं चाहिए
         en: Never wake one who sleeps

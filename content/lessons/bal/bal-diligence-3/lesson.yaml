@@ -10,7 +10,7 @@ story:
   hi: |-
     आलप्पुझा के घाट की दुकान में हाथी वाली एक किताब सजी थी। ऐन मेरी के सामने दो मुश्किलें थीं। किताब डेढ़ सौ रुपये की थी, और अंग्रेज़ी में थी।
 
-    “स्कूल की नाव में रोज़ बीस मिनट बैठती हो,” नाना बोले। “उनका क्या करती हो?” “कुछ नहीं।” “और जेबखर्च के दो रुपये?” “टॉफ़ी।”
+    “स्कूल की नाव में रोज़ बीस मिनट बैठती हो,” नाना बोले। “उनका क्या करती हो?” “कुछ नहीं।” “और रोज़ मिलने वाले दो रुपये?” “टॉफ़ी।”
 
     अगले दिन से वह नाव में तीन नए शब्द सीखती और रात को गुल्लक में सिक्का डालती। हफ़्ते भर बाद गुल्लक हिलाई, तो रोनी-सी आवाज़ आई। “इतने से क्या होगा?” मन हुआ कि टॉफ़ी ही खा ले। फिर भी उसने आठवाँ सिक्का डाल दिया।
 
@@ -18,7 +18,7 @@ story:
   en: |-
     The shop by the jetty in Alappuzha had a book about an elephant. Ann Mary had two problems. It cost a hundred and fifty rupees, and it was in English.
 
-    “You spend twenty minutes on the school ferry,” said her grandfather. “What do you do with them?” “Nothing.” “And your two rupees of pocket money?” “Toffee.”
+    “You spend twenty minutes on the school ferry,” said her grandfather. “What do you do with them?” “Nothing.” “And your two rupees a day?” “Toffee.”
 
     So she learned three words on the ferry each day, and saved one coin each night. After a week, her money box gave only a feeble rattle. What was the use? She longed for a toffee, but dropped in the eighth coin.
 

@@ -117,8 +117,8 @@ questions:
       en: Mūla is the root, and cheda is cutting.
   - key: q3
     prompt:
-      hi: विदुर फूल चुनने वाले माली को पेड़ जलाकर कोयला बनाने वाले से अच्छा क्यों मानते हैं?
-      en: Why does Vidura prefer the garland maker to the charcoal burner?
+      hi: बगीचे से एक-एक फूल चुनने वाले माली का तरीका अच्छा क्यों है?
+      en: A garland maker picks flowers one by one. Why is his way a good one?
     options:
       - hi: वह ज़्यादा पैसे कमाता है
         en: He earns a lot more money

@@ -20,7 +20,7 @@ story:
 
     She pushed it deeper. But when the last bell rang, her feet would not go to the door. “This is for you, Teacher. It’s nothing special.”
 
-    Her teacher read, “You started my love of reading. When I was ill, you kept it alive by sending books home. And you destroyed my fear of speaking in class.”
+    Her teacher read, “You started my love of reading. When I was ill, you kept it alive by sending books home. And you destroyed my fear of speaking in front of everyone.”
 
     She wiped her glasses and read it again. “Is there a mistake, Teacher?” “Just one,” she said. “You told me it was nothing special.”
 verse:

@@ -20,7 +20,7 @@ story:
 
     He remembered a tortoise by the lake. When noisy children came near, it had not fought with anyone. It had simply drawn in its head and legs.
 
-    Kunal turned his back on the television. “For twenty minutes, I am a tortoise!” he announced. “Come on, just one game!” called a cousin. His neck turned halfway, then came back. Slowly the noise faded, until only numbers were left.
+    Kunal turned his back on the television. “For twenty minutes, I am a tortoise!” he announced. “Come on, just one game!” called a cousin. His head turned halfway, then came back. Slowly the noise faded, until only numbers were left.
 
     When he looked up, all ten sums were done, and he had missed the cartoon. His uncle stood there with his account book. “Is there room in that shell for another tortoise?”
 verse:
@@ -137,7 +137,7 @@ questions:
       en: “Prajñā pratiṣṭhitā” means that wisdom is steady.
   - key: q4
     prompt:
-      hi: पढ़ते समय पास रखा फ़ोन बार-बार बजता है। ध्यान कैसे बचाओगे?
+      hi: पढ़ते समय पास रखा फ़ोन बार-बार बजता है। ध्यान भटकने से कैसे बचाएँ?
       en: A phone keeps pinging while you study. How do you protect your attention?
     options:
       - hi: हर संदेश जल्दी से पढ़कर

@@ -78,7 +78,7 @@ questions:
   - key: q1
     prompt:
       hi: डोल्मा ने भारी डिब्बों की किताबें ऊपर स्कूल तक कैसे पहुँचाईं?
-      en: How did Dolma get the heavy cartons of books up to the school?
+      en: How did Dolma get the books from the heavy cartons up to the school?
     options:
       - hi: बच्चों की कतार बनाकर
         en: With a line of children

@@ -10,7 +10,7 @@ story:
   hi: |-
     अप्पा की बदली जम्मू हो गई थी। कन्याकुमारी से रेल चली, तो मुत्तु ने पीछे छूटते समुद्र को देखा। “वहाँ सब पराए होंगे। मैं किसी से बात नहीं करूँगा।”
 
-    विजयवाड़ा में एक अम्मा ने तेलुगु में कुछ कहा और इमली वाला भात बढ़ाया। नागपुर में एक लड़के ने मराठी में कुछ कहा और आधा संतरा दिया। मुत्तु ने चुपचाप खाया, पर दोनों की बात कॉपी में लिख ली।
+    विजयवाड़ा में एक अम्मा ने तेलुगु में कुछ कहा और इमली वाला भात बढ़ाया। नागपुर में एक लड़के ने मराठी में कुछ कहा और आधा संतरा दिया। हर बार अप्पा के हाँ कहने पर मुत्तु ने चुपचाप खा लिया, और दोनों की बात कॉपी में लिख ली।
 
     पंजाब में एक दादाजी ने पिन्नी बढ़ाई। अब मुत्तु से रहा नहीं गया। उसने कॉपी पढ़कर सुनाई। “सब मुझसे क्या कह रहे हैं?” अप्पा हँसे, “वही, जो घर पर दादी कहती हैं। ले बेटा, खा ले।”
 
@@ -18,7 +18,7 @@ story:
   en: |-
     Appa had been posted to Jammu. As the train left Kanyakumari, Muthu watched the sea slip away. “They’ll all be strangers. I won’t talk to anyone.”
 
-    At Vijayawada, a woman said something in Telugu and offered tamarind rice. At Nagpur, a boy said something in Marathi and shared his orange. Muthu ate silently, but wrote their words in his notebook.
+    At Vijayawada, a woman said something in Telugu and offered tamarind rice. At Nagpur, a boy said something in Marathi and shared his orange. Each time, Muthu waited for Appa’s nod, ate silently, and wrote their words in his notebook.
 
     In Punjab, an old man held out sweet pinnis. Muthu had to know. He read out his notes. “What do they all keep saying?” Appa laughed. “What your grandmother says at home. Here, child, eat.”
 

@@ -10,15 +10,15 @@ story:
   hi: |-
     पटियाला के पास गेहूँ कट चुका था। दादाजी ने पहली पाँच बोरियाँ लंगर के लिए अलग रखीं। सिमरन बोली, “इतनी मेहनत से उगाया, और दे दिया?” वे हँसे, “इसीलिए तो इतनी मेहनत की, पुत्तर।”
 
-    सिमरन की भी एक फ़सल थी, कहानियों की बाईस किताबें। उन्हें कोई छू नहीं सकता था। पड़ोस की गुड्डी रोज़ खिड़की से उन्हें ताकती थी।
+    सिमरन की भी एक फ़सल थी, कहानियों की बाईस किताबें। वह किसी को उन्हें छूने तक नहीं देती थी। पड़ोस की गुड्डी रोज़ खिड़की से उन्हें ताकती थी।
 
-    रविवार को सिमरन ने किताबें डिब्बे में भरकर दरवाज़े के बाहर रख दीं। सबसे प्यारी किताब उसने पीछे छिपाई, फिर वह भी रख दी। गुड्डी वही ले गई। लौटी, तो एक पन्ने पर अचार का दाग था। सिमरन को रोना आया, पर तभी गुड्डी ने पूरी कहानी ज़बानी सुना दी।
+    रविवार को सिमरन ने किताबें डिब्बे में भरकर दरवाज़े के बाहर रख दीं। सबसे प्यारी किताब उसने पीछे छिपाई, फिर वह भी रख दी। गुड्डी वही ले गई। किताब लौटी, तो एक पन्ने पर अचार का दाग था। सिमरन को रोना आया, पर तभी गुड्डी ने पूरी कहानी ज़बानी सुना दी।
 
     महीने भर बाद दादाजी ने पूछा, “कितनी बचीं?” “बाईस ही हैं,” सिमरन बोली। “पर अब चालीस बच्चों की हैं।”
   en: |-
     The wheat was in, near Patiala. Dadaji set aside the first five sacks for the langar, the community kitchen. “All that work, and you give it away?” asked Simran. “That’s why I worked so hard,” he laughed.
 
-    Simran had a harvest too, of twenty-two storybooks. Nobody could touch them. Little Guddi often gazed at them through the window.
+    Simran had a harvest too, of twenty-two storybooks. She let nobody touch them. Little Guddi often gazed at them through the window.
 
     On Sunday, Simran put them in a box outside the door. She held back her favourite, then added that too. Guddi chose it, and returned it with a pickle stain. Simran nearly cried. Then Guddi told her the whole story by heart.
 
@@ -50,11 +50,11 @@ verse:
     en: Atharvaveda 3.24.5
   edition: Shaunaka recension
 practice:
-  hi: आज मुझे अपनी एक अच्छी चीज़ किसी और के काम में लानी है।
+  hi: आज मुझे अपनी एक प्यारी चीज़ किसी और के साथ बाँटनी है।
   en: Today I will let someone else enjoy one good thing of mine.
 homeTask:
   hi: अच्छी हालत वाली एक किताब या खिलौना चुनो और बड़ों से पूछकर किसी को दो।
-  en: Choose a book or toy in good condition and, with permission, lend or give it to someone.
+  en: Choose a book or toy in good condition and, with permission, give it to someone.
 questions:
   - key: q1
     prompt:
@@ -109,7 +109,7 @@ questions:
       en: The mantra asks for both effort in earning and generosity in giving.
   - key: q4
     prompt:
-      hi: तुमने मेहनत से शतरंज सीखा है। इसे समाज में कैसे बाँट सकते हो?
+      hi: तुमने मेहनत से शतरंज सीखा है। यह हुनर दूसरों में कैसे बाँटें?
       en: You worked hard to learn chess. How can you share that with your community?
     options:
       - hi: अपनी ट्रॉफ़ी दिखाकर

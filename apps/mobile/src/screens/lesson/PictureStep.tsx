@@ -11,7 +11,7 @@ import {
 import { useLocalizedText } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTopic } from '../../store/selectors/content';
-import { LessonPicture } from './LessonPicture';
+import { StoryPicture } from './StoryPicture';
 import type { StepProps } from './StepButtons';
 
 export function PictureStep({ lesson, onNext }: StepProps) {
@@ -22,7 +22,7 @@ export function PictureStep({ lesson, onNext }: StepProps) {
     <>
       <ScrollContent>
         <View className="-mx-gutter">
-          <LessonPicture lesson={lesson} className="aspect-[6/5] w-full" />
+          <StoryPicture lesson={lesson} className="aspect-[6/5] w-full" />
         </View>
         <View className="grow items-center justify-center gap-1 pt-5">
           <TopicEmblem topicId={lesson.topicId} size={64} className="mb-1" />

@@ -1,12 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { ListGroup, ListItem, MediaImage } from '../../components';
+import { ListGroup, ListItem } from '../../components';
 import type { LessonSummary } from '../../domain/types';
 import { useLocalizedText } from '../../i18n';
-import { useAppSelector, useMediaSource } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectStageLessons, selectTopic } from '../../store/selectors/content';
 import { selectIsLessonPlayable } from '../../store/selectors/downloads';
+import { LessonPicture } from '../learn/LessonPicture';
 import { useActiveChild } from '../shared/useActiveChild';
 
 const MAX_LESSON_COUNT = 4;
@@ -15,19 +16,11 @@ function ReadyLessonItem({ lesson }: { lesson: LessonSummary }) {
   const navigation = useNavigation();
   const localize = useLocalizedText();
   const topic = useAppSelector((state) => selectTopic(state, lesson.topicId));
-  const { uri, cacheKey } = useMediaSource(lesson.picture);
   return (
     <ListItem
       title={localize(lesson, 'title')}
       description={topic && localize(topic, 'name')}
-      leading={
-        <MediaImage
-          uri={uri}
-          cacheKey={cacheKey}
-          accessibilityLabel={null}
-          className="h-[54px] w-[72px] rounded-control"
-        />
-      }
+      leading={<LessonPicture lesson={lesson} className="h-[54px] w-[72px] rounded-control" />}
       onPress={() => navigation.dispatch(StackActions.replace('Lesson', { lessonId: lesson.id }))}
     />
   );

@@ -7,7 +7,7 @@ import { splitStory } from '../../domain/story';
 import { findRangeIndex, parseTiming } from '../../domain/timing';
 import { useLocalizedText } from '../../i18n';
 import { useStage } from '../../theme';
-import { LessonPicture } from './LessonPicture';
+import { StoryPicture } from './StoryPicture';
 import { PlaybackControls } from './PlaybackControls';
 import { BackButton, NextButton, type StepProps } from './StepButtons';
 import { StoryTranscript } from './StoryTranscript';
@@ -29,9 +29,9 @@ export function StoryStep({ lesson, onBack, onNext }: StepProps) {
   return (
     <>
       <StoryTranscript paragraphs={paragraphs} cueIndex={cueIndex}>
-        <LessonPicture lesson={lesson} className="aspect-[14/9] w-full rounded-panel" />
+        <StoryPicture lesson={lesson} className="aspect-[14/9] w-full rounded-panel" />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <StyledText role="heading" variant="headlineSmall" className="shrink">
+          <StyledText role="heading" variant="headlineSmall" className="grow basis-40">
             {title}
           </StyledText>
           {video && (

@@ -76,8 +76,8 @@ export function StoryVideo(props: StoryVideoProps) {
   const [isAudioSuspended, setIsAudioSuspended] = useState(false);
 
   useEffect(() => {
-    const suspension = audioPlayer.suspend().finally(() => setIsAudioSuspended(true));
-    return () => void suspension.finally(() => audioPlayer.resume());
+    audioPlayer.suspend().finally(() => setIsAudioSuspended(true));
+    return () => void audioPlayer.resume();
   }, [audioPlayer]);
 
   return (

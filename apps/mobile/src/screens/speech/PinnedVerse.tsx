@@ -27,7 +27,6 @@ export function PinnedVerse({ playback }: { playback: VersePlayback }) {
                 key={line[0].index}
                 variant="verseSmall"
                 color={firstIndex + offset === lineIndex ? 'onPrimaryContainer' : 'foreground'}
-                numberOfLines={1}
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {formatVerseLine(line)}

@@ -57,10 +57,10 @@ export function useSpeechCheck(verseTranslit: string, onScore?: ScoreHandler): S
     if (!isListening) return;
     const session = new RecitationSession(speechRecognizer, (recitation) => showResult(recitation));
     sessionRef.current = session;
-    const suspension = audioPlayer.suspend().finally(() => session.start());
+    audioPlayer.suspend().finally(() => session.start());
     return () => {
       session.cancel();
-      suspension.finally(() => audioPlayer.resume());
+      audioPlayer.resume();
     };
   }, [isListening, speechRecognizer, audioPlayer]);
 

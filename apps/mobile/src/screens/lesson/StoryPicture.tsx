@@ -3,7 +3,7 @@ import type { Lesson } from '../../domain/types';
 import { useLocalizedText } from '../../i18n';
 import { useMediaSource } from '../../store/hooks';
 
-export function LessonPicture({ lesson, className }: { lesson: Lesson; className: string }) {
+export function StoryPicture({ lesson, className }: { lesson: Lesson; className: string }) {
   const localize = useLocalizedText();
   const { uri, cacheKey } = useMediaSource(lesson.picture);
   return (

@@ -13,22 +13,19 @@ export interface ContestHistory {
   entries: readonly ContestEntry[];
 }
 
-export interface Participation {
-  status: 'running' | 'waiting' | 'notCounted' | 'counted';
-  contestId: string;
-  kind: ContestKind;
-  date: LocalDate;
-  attempt?: ContestAttempt;
-  /** Present if `status` is `counted`. */
-  entry?: ContestEntry;
-}
+type AttemptStatus = 'running' | 'waiting' | 'notCounted';
+
+/** A child's part in one contest: an entry on the server, or an attempt that is not one yet. */
+export type Participation = { contestId: string; kind: ContestKind; date: LocalDate } & (
+  { status: 'counted'; entry: ContestEntry } | { status: AttemptStatus; attempt: ContestAttempt }
+);
 
 /** The server accepts the entry of an attempt until this time. */
 export function getEntryDeadlineMs({ endsAt }: Pick<Contest, 'endsAt'>): number {
   return Date.parse(endsAt) + ENTRY_GRACE_MS;
 }
 
-function getAttemptStatus(attempt: ContestAttempt, timeMs: number): Participation['status'] {
+function getAttemptStatus(attempt: ContestAttempt, timeMs: number): AttemptStatus {
   if (attempt.state === 'running') return 'running';
   const canArrive = attempt.state === 'submitted' && timeMs < getEntryDeadlineMs(attempt);
   return canArrive ? 'waiting' : 'notCounted';
@@ -39,13 +36,11 @@ export function listParticipations(
   { attempts, entries }: ContestHistory,
   timeMs: number,
 ): Participation[] {
-  const attemptByContestId = new Map(attempts.map((attempt) => [attempt.contestId, attempt]));
   const countedIds = new Set(entries.map(({ contestId }) => contestId));
   return [
     ...entries.map((entry): Participation => {
       const { contestId, kind, date } = entry;
-      const attempt = attemptByContestId.get(contestId);
-      return { status: 'counted', contestId, kind, date, attempt, entry };
+      return { status: 'counted', contestId, kind, date, entry };
     }),
     ...attempts
       .filter(({ contestId }) => !countedIds.has(contestId))

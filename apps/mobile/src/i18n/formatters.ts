@@ -57,6 +57,17 @@ export function formatTime(minuteOfDay: number, language: Language): string {
   return `${getHindiDayPeriod(hour)} ${minute === 0 ? clockHour : clockTime} बजे`;
 }
 
+/** "6:00 pm", for the instant `timeMs` at `utcOffsetMinutes`. */
+export function formatTimeOfDay(
+  timeMs: number,
+  utcOffsetMinutes: number,
+  language: Language,
+): string {
+  const date = toLocalDate(timeMs, utcOffsetMinutes);
+  const minuteOfDay = Math.floor((timeMs - Date.parse(date)) / MS_PER_MINUTE) + utcOffsetMinutes;
+  return formatTime(minuteOfDay, language);
+}
+
 /** "Sunday 31 January, 6:00 pm", for the instant `timeMs` at `utcOffsetMinutes`. */
 export function formatDateTime(
   timeMs: number,
@@ -64,8 +75,7 @@ export function formatDateTime(
   language: Language,
 ): string {
   const date = toLocalDate(timeMs, utcOffsetMinutes);
-  const minuteOfDay = Math.floor((timeMs - Date.parse(date)) / MS_PER_MINUTE) + utcOffsetMinutes;
-  return `${formatDate(date, language)}, ${formatTime(minuteOfDay, language)}`;
+  return `${formatDate(date, language)}, ${formatTimeOfDay(timeMs, utcOffsetMinutes, language)}`;
 }
 
 /** "2:05", rounded down to the second. */

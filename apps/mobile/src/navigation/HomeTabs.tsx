@@ -2,10 +2,12 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Settings from 'lucide-react-native/icons/settings';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type IconComponent } from '../components';
 import type { HomeTabParams } from '../routes';
+import { ContestsScreen } from '../screens/contests/ContestsScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { RewardsScreen } from '../screens/rewards/RewardsScreen';
 import { useCardRevealOnFocus } from '../screens/rewards/useCardRevealOnFocus';
@@ -32,6 +34,11 @@ export function HomeTabs(): ReactElement {
         name="Learn"
         component={LearnScreen}
         options={{ title: t('common.tabs.learn'), tabBarIcon: createIconRenderer(BookOpen) }}
+      />
+      <Tabs.Screen
+        name="Contests"
+        component={ContestsScreen}
+        options={{ title: t('common.tabs.contests'), tabBarIcon: createIconRenderer(Trophy) }}
       />
       <Tabs.Screen
         name="Rewards"

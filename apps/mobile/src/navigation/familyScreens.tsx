@@ -1,3 +1,7 @@
+import { ContestResultScreen } from '../screens/contests/ContestResultScreen';
+import { ContestReviewScreen } from '../screens/contests/ContestReviewScreen';
+import { ContestRunnerScreen } from '../screens/contests/ContestRunnerScreen';
+import { JoinClassScreen } from '../screens/contests/JoinClassScreen';
 import { TopicScreen } from '../screens/learn/TopicScreen';
 import { LessonScreen } from '../screens/lesson/LessonScreen';
 import { ChildFormScreen } from '../screens/onboarding/ChildFormScreen';
@@ -32,6 +36,10 @@ export const familyScreens = (
       {/* The back swipe of iOS would compete with the pager. */}
       <Stack.Screen name="Lesson" component={LessonScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="VerseReview" component={VerseReviewScreen} />
+      <Stack.Screen name="JoinClass" component={JoinClassScreen} />
+      <Stack.Screen name="ContestRunner" component={ContestRunnerScreen} />
+      <Stack.Screen name="ContestResult" component={ContestResultScreen} />
+      <Stack.Screen name="ContestReview" component={ContestReviewScreen} />
     </Stack.Group>
   </>
 );

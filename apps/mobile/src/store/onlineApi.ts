@@ -1,3 +1,4 @@
+import type { SerializedError } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiCall } from '../api/apiClient';
 import { getErrorCode, type ErrorCode } from '../api/errors';
@@ -5,6 +6,17 @@ import type { Dependencies } from './dependencies';
 
 export interface QueryError {
   code: ErrorCode;
+}
+
+export interface QueryStatus {
+  error?: QueryError | SerializedError;
+  isFetching?: boolean;
+}
+
+/** Why the last request of a query or mutation failed. Undefined while it is being repeated. */
+export function getQueryErrorCode({ error, isFetching }: QueryStatus): ErrorCode | undefined {
+  if (!error || isFetching) return undefined;
+  return 'message' in error ? 'unknown' : (error as QueryError).code;
 }
 
 const baseQuery: BaseQueryFn<ApiCall<unknown>, unknown, QueryError> = async (call, { extra }) => {

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { joinKey } from '../../database/tables';
 import type { ContestHistory } from '../../domain/contests';
 import type { ContestAttempt, ContestSchedule } from '../../domain/localRecords';
-import type { DailyContest, Stage } from '../../domain/types';
+import type { ContestReview, DailyContest, Stage } from '../../domain/types';
 import type { RootState } from '../store';
 import { selectRecord, selectRecords } from './records';
 import { selectToday } from './session';
@@ -34,9 +34,16 @@ export function selectTodayContest(state: RootState, stage: Stage): DailyContest
   return selectRecord(state, 'dailyContests', joinKey(stage, selectToday(state).date));
 }
 
-export function selectDailyContest(state: RootState, contestId: string): DailyContest | undefined {
-  return selectRecords(state, 'dailyContests').find(({ id }) => id === contestId);
-}
+/** The review of a daily contest that was played on this phone. */
+export const selectCachedReview = createSelector(
+  [
+    selectContestAttempt,
+    (state: RootState, _childId: string, contestId: string) =>
+      selectRecords(state, 'dailyContests').find(({ id }) => id === contestId),
+  ],
+  (attempt, contest): ContestReview | undefined =>
+    attempt && contest && { questions: contest.questions, answers: attempt.answers },
+);
 
 /** Undefined for a national contest, and for one that has left the stored schedule. */
 export function selectContestClassName(

@@ -35,7 +35,6 @@ export const contests = {
     joined: 'Joined',
     joinAnother: 'Join another class',
     notScheduled: 'Your teacher will set the next date.',
-    open: 'Open now · {{questionCount}} questions',
   },
   monthly: {
     title: 'Monthly · national',

@@ -38,7 +38,6 @@ export const contests: Translation<typeof english> = {
     joined: 'जुड़ गए',
     joinAnother: 'एक और कक्षा से जुड़ें',
     notScheduled: 'अगली तारीख़ शिक्षक तय करेंगे।',
-    open: 'अभी खुली है · {{questionCount}} प्रश्न',
   },
   monthly: {
     title: 'मासिक · राष्ट्रीय',
@@ -88,8 +87,7 @@ export const contests: Translation<typeof english> = {
     praise: 'शाबाश, {{name}}!',
     encouragement: 'अच्छी कोशिश, {{name}}!',
     finished: 'सब हो गया, {{name}}!',
-    waitingDescription:
-      'आपके उत्तर इस फ़ोन में सुरक्षित हैं। {{time}} से पहले इंटरनेट से जुड़िए, तभी ये गिने जाएँगे।',
+    waitingDescription: 'आपके उत्तर इस फ़ोन में सुरक्षित हैं। {{time}} से पहले इंटरनेट से जुड़िए, तभी ये गिने जाएँगे।',
     notCountedDescription: 'प्रतियोगिता बंद होने से पहले आपके उत्तर हम तक नहीं पहुँचे।',
     dailyNote: 'कल पाँच नए प्रश्न मिलेंगे।',
     certificate: 'आपका प्रमाणपत्र पुरस्कार में है',

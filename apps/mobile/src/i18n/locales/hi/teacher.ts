@@ -2,8 +2,9 @@ import type { teacher as english } from '../en/teacher';
 import type { Translation } from '../translation';
 
 export const teacher: Translation<typeof english> = {
-  pupilCount_one: '{{count}} विद्यार्थी',
-  pupilCount_other: '{{count}} विद्यार्थी',
+  studentCount_one: '{{count}} विद्यार्थी',
+  studentCount_other: '{{count}} विद्यार्थी',
+  offline: 'इंटरनेट नहीं है। यह जानकारी पुरानी हो सकती है।',
   classes: {
     title: 'मेरी कक्षाएँ',
     loadFailed: 'कक्षाएँ नहीं खुल सकीं',
@@ -57,7 +58,6 @@ export const teacher: Translation<typeof english> = {
     cancel: 'प्रतियोगिता रद्द करें',
     keep: 'रहने दें',
     cancelDescription: 'विषय: {{topics}}। शुरू होने से पहले आप इसे रद्द कर सकते हैं।',
-    cancelled: 'प्रतियोगिता रद्द हो गई',
     entryCount: '{{entryCount}} ने भाग लिया',
   },
   schedule: {
@@ -73,14 +73,14 @@ export const teacher: Translation<typeof english> = {
     title: 'परिणाम · {{date}}',
     fallbackTitle: 'परिणाम',
     loadFailed: 'परिणाम नहीं खुल सके',
-    turnout: '{{pupilCount}} में से {{entryCount}} ने भाग लिया',
+    turnout: '{{studentCount}} में से {{entryCount}} ने भाग लिया',
     ranking: 'क्रम-सूची',
     noEntries: 'अभी किसी ने भाग नहीं लिया।',
     noFinalEntries: 'किसी ने भाग नहीं लिया।',
     seeAll: 'सभी परिणाम और प्रश्न',
-    absent: 'अभी भाग नहीं लिया',
-    finalAbsent: 'भाग नहीं लिया',
-    questions: 'प्रश्नवार परिणाम',
+    absent: 'नहीं खेले',
+    noAbsences: 'सबने भाग ले लिया है।',
+    questions: 'प्रश्न',
     correctCount: '{{entryCount}} में से {{correctCount}} सही',
     answer: 'उत्तर: {{answer}}',
     export: 'CSV फ़ाइल भेजें',

@@ -291,7 +291,7 @@ paths:
         '200':
           description: OK
           content:
-            application/octet-stream:
+            '*/*':
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Failure' }
   /progress:

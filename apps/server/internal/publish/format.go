@@ -1,12 +1,26 @@
 package publish
 
-import "sankalp.org/server/internal/model"
+import (
+	"strings"
+
+	"golang.org/x/text/unicode/norm"
+
+	"sankalp.org/server/internal/model"
+)
 
 // The types in this file mirror the YAML files that docs/content.md describes.
 
+// cleanString is trimmed and in NFC, so that the way it was typed does not create a new version.
+type cleanString string
+
+func (s *cleanString) UnmarshalText(data []byte) error {
+	*s = cleanString(norm.NFC.String(strings.TrimSpace(string(data))))
+	return nil
+}
+
 type text struct {
-	Hi string `yaml:"hi" validate:"required"`
-	En string `yaml:"en" validate:"required"`
+	Hi cleanString `yaml:"hi" validate:"required"`
+	En cleanString `yaml:"en" validate:"required"`
 }
 
 type topicSource struct {
@@ -24,9 +38,9 @@ type cardSource struct {
 }
 
 type optionSource struct {
-	Hi      string `yaml:"hi" validate:"required"`
-	En      string `yaml:"en" validate:"required"`
-	Picture string `yaml:"picture" validate:"omitempty,slug"`
+	Hi      cleanString `yaml:"hi" validate:"required"`
+	En      cleanString `yaml:"en" validate:"required"`
+	Picture string      `yaml:"picture" validate:"omitempty,slug"`
 }
 
 type questionSource struct {
@@ -39,14 +53,14 @@ type questionSource struct {
 }
 
 type wordSource struct {
-	Word string `yaml:"word" validate:"required"`
-	Hi   string `yaml:"hi" validate:"required"`
-	En   string `yaml:"en" validate:"required"`
+	Word cleanString `yaml:"word" validate:"required"`
+	Hi   cleanString `yaml:"hi" validate:"required"`
+	En   cleanString `yaml:"en" validate:"required"`
 }
 
 type verseSource struct {
-	Devanagari   string       `yaml:"devanagari" validate:"required"`
-	Translit     string       `yaml:"translit" validate:"required"`
+	Devanagari   cleanString  `yaml:"devanagari" validate:"required"`
+	Translit     cleanString  `yaml:"translit" validate:"required"`
 	WordMeanings []wordSource `yaml:"wordMeanings" validate:"min=1,dive"`
 	Meaning      text         `yaml:"meaning"`
 	Source       text         `yaml:"source"`

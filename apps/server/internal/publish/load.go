@@ -7,7 +7,6 @@ import (
 	"os"
 	"path"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -45,9 +44,10 @@ func Load(rootDirectory string) ([]*Unit, error) {
 	for _, stage := range model.Stages {
 		unit := newUnit(rootDirectory, "questions/"+string(stage), "/admin/questions?stage="+string(stage))
 		if unit.hasFile(unit.Name) {
+			usedKeys := map[string]bool{}
 			unit.setBody(model.QuestionBank{
-				BookletQuestions: loadBankQuestions(unit, stage, "booklet.yaml"),
-				ContestQuestions: loadBankQuestions(unit, stage, "contest.yaml"),
+				BookletQuestions: loadBankQuestions(unit, stage, "booklet.yaml", usedKeys),
+				ContestQuestions: loadBankQuestions(unit, stage, "contest.yaml", usedKeys),
 			})
 			units = append(units, unit)
 		}
@@ -66,7 +66,7 @@ func listLessonPaths(root fs.FS) ([]string, error) {
 }
 
 func (t text) split() (hindi, english string) {
-	return strings.TrimSpace(t.Hi), strings.TrimSpace(t.En)
+	return string(t.Hi), string(t.En)
 }
 
 func (t *text) splitOptional() (hindi, english *string) {
@@ -127,8 +127,8 @@ func loadLesson(rootDirectory, lessonPath string) *Unit {
 		StoryAudioEn:    unit.addTrack(directory + "/story.en"),
 		VideoHi:         unit.addVideo(directory + "/video.hi"),
 		VideoEn:         unit.addVideo(directory + "/video.en"),
-		VerseDevanagari: strings.TrimSpace(source.Verse.Devanagari),
-		VerseTranslit:   strings.TrimSpace(source.Verse.Translit),
+		VerseDevanagari: string(source.Verse.Devanagari),
+		VerseTranslit:   string(source.Verse.Translit),
 		VerseAudio:      unit.addTrack(directory + "/verse"),
 	}
 	lesson.TitleHi, lesson.TitleEn = source.Title.split()
@@ -141,7 +141,7 @@ func loadLesson(rootDirectory, lessonPath string) *Unit {
 	lesson.PracticeHi, lesson.PracticeEn = source.Practice.split()
 	lesson.HomeTaskHi, lesson.HomeTaskEn = source.HomeTask.split()
 	for _, word := range source.Verse.WordMeanings {
-		lesson.WordMeanings = append(lesson.WordMeanings, model.WordMeaning{Word: word.Word, Hi: word.Hi, En: word.En})
+		lesson.WordMeanings = append(lesson.WordMeanings, model.WordMeaning{Word: string(word.Word), Hi: string(word.Hi), En: string(word.En)})
 	}
 	if stage == model.StageShishu {
 		lesson.PracticeAudioHi = new(unit.addTrack(directory + "/practice.hi"))
@@ -155,13 +155,17 @@ func loadLesson(rootDirectory, lessonPath string) *Unit {
 	return unit
 }
 
-func loadBankQuestions(unit *Unit, stage model.Stage, fileName string) []model.Question {
+func loadBankQuestions(unit *Unit, stage model.Stage, fileName string, usedKeys map[string]bool) []model.Question {
 	bankPath := unit.Name + "/" + fileName
 	questions := []model.Question{}
 	for _, source := range decodeList[questionSource](unit, bankPath) {
 		if source.TopicID == 0 {
 			unit.addProblem(bankPath, "topicId of question %q is required", source.Key)
 		}
+		if usedKeys[source.Key] {
+			unit.addProblem(bankPath, "key %q is already used in this stage", source.Key)
+		}
+		usedKeys[source.Key] = true
 		questions = append(questions, buildQuestion(unit, bankPath, stage, source))
 	}
 	return questions
@@ -180,7 +184,7 @@ func buildQuestion(unit *Unit, sourcePath string, stage model.Stage, source ques
 		unit.addProblem(sourcePath, "correctIndex of question %q is %d, expected less than %d", source.Key, *source.CorrectIndex, len(source.Options))
 	}
 	for index, optionSource := range source.Options {
-		option := model.QuestionOption{Hi: optionSource.Hi, En: optionSource.En}
+		option := model.QuestionOption{Hi: string(optionSource.Hi), En: string(optionSource.En)}
 		if optionSource.Picture != "" {
 			option.Image = new(unit.addMedia("choices/"+optionSource.Picture+".webp", "image/"))
 		} else if stage == model.StageShishu {

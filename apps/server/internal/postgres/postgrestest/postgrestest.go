@@ -3,11 +3,13 @@ package postgrestest
 
 import (
 	"cmp"
+	"context"
 	"net/url"
 	"os"
 	"strings"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/golangmigrator"
 	"github.com/stretchr/testify/require"
@@ -47,4 +49,13 @@ func OpenStore(t testing.TB, databaseURL string) *postgres.Store {
 	require.NoError(t, err)
 	t.Cleanup(store.Close)
 	return store
+}
+
+// Connect opens a connection for the test's own SQL, until the test ends.
+func Connect(t testing.TB, databaseURL string) *pgx.Conn {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = connection.Close(context.WithoutCancel(t.Context())) })
+	return connection
 }

@@ -200,6 +200,13 @@ export const habitChoices: Record<string, ReactElement> = {
       <JalebiPlate x={130} y={24} scale={1.3} />
     </>
   ),
+  'refuse-sweets': (
+    <>
+      <Figure {...cast.arjun} x={-150} pose="wave" />
+      <Desk x={170} scale={0.8} width={260} />
+      <JalebiPlate x={170} y={-150} scale={1.1} />
+    </>
+  ),
   'eat-one-sweet': (
     <Figure
       {...cast.meena}

@@ -71,7 +71,7 @@ export const natureChoices: Record<string, ReactElement> = {
   'chase-puppy': (
     <>
       <Figure
-        {...cast.jeet}
+        {...cast.stanzin}
         x={-170}
         pose="point"
         expression="shouting"
@@ -104,6 +104,20 @@ export const natureChoices: Record<string, ReactElement> = {
     <>
       <Anthill x={150} scale={1.15} />
       <Figure {...cast.asha} x={-100} pose="kick" expression="laughing" />
+    </>
+  ),
+  'flood-ants': (
+    <>
+      <Anthill x={150} />
+      <Figure
+        {...cast.arjun}
+        x={-170}
+        pose="offer"
+        expression="laughing"
+        poseOverrides={gestures.pour}
+        heldProp={<WateringCan x={40} y={-30} rotation={24} color={palette.saffron} />}
+      />
+      <WaterStream d="M80 -215Q130 -190 148 -120" />
     </>
   ),
   'water-plant': (

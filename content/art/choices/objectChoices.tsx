@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import {
   Ball,
-  BookStand,
   Boulder,
   Bucket,
   Butterfly,
@@ -22,6 +21,7 @@ import {
   MilkGlass,
   NationalFlag,
   NeemTree,
+  OpenBook,
   Pinwheel,
   Puppy,
   SchoolBus,
@@ -47,7 +47,7 @@ export const objectChoices: Record<string, ReactElement> = {
   sparrow: <Sparrow scale={4.6} />,
   butterfly: <Butterfly y={-280} scale={7} />,
   crayon: <Crayon x={-70} y={-30} scale={4.8} rotation={20} />,
-  book: <BookStand scale={2.5} />,
+  book: <OpenBook y={-140} scale={2.3} />,
   carton: <Carton scale={2.2} />,
   milk: <MilkGlass scale={4.8} />,
   laddus: <LadduPlate scale={2.8} />,

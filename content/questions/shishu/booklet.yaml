@@ -15,16 +15,16 @@
       picture: stay-silent
   correctIndex: 1
   explanation:
-    hi: सच बताओगे, तो पन्ना मिलकर जोड़ा जा सकता है।
+    hi: सच बताने पर पन्ना मिलकर जोड़ा जा सकता है।
     en: Once you tell the truth, you can mend the page together.
 - key: b02
   topicId: 1
   prompt:
-    hi: दोस्त कविता भूल गया और उदास है। क्या करना ठीक है?
-    en: Your friend forgot his poem and feels sad. What should you do?
+    hi: सहेली कविता भूल गई और उदास है। क्या करना ठीक है?
+    en: Your friend forgot her poem and feels sad. What should you do?
   options:
     - hi: हिम्मत बढ़ाना
-      en: Cheer him up
+      en: Cheer her up
       picture: speak-gently
     - hi: उसकी हँसी उड़ाना
       en: Point and laugh
@@ -191,7 +191,7 @@
 - key: b11
   topicId: 6
   prompt:
-    hi: झूले पर दूसरे बच्चे पहले से खड़े हैं। क्या करना ठीक है?
+    hi: झूले के पास दूसरे बच्चे पहले से खड़े हैं। क्या करना ठीक है?
     en: Other children reached the swing before you. What should you do?
   options:
     - hi: धक्का देकर आगे जाना
@@ -219,12 +219,12 @@
     - hi: एक लड्डू लेना
       en: Take one laddu
       picture: eat-one-sweet
-    - hi: और के लिए रूठना
+    - hi: और पाने के लिए रूठना
       en: Sulk to get more
       picture: sulk
   correctIndex: 1
   explanation:
-    hi: अपना हिस्सा लेकर रुकोगे, तो सबको मिलेगा।
+    hi: अपना हिस्सा लेकर रुकने से सबको मिलता है।
     en: If you stop at your share, there is enough for all.
 - key: b13
   topicId: 7

@@ -23,7 +23,7 @@
     hi: छोटी बहन ने टेढ़ा-मेढ़ा चित्र बनाया। क्या करना ठीक है?
     en: Your little sister drew a wobbly picture. What should you do?
   options:
-    - hi: कोशिश को सराहना
+    - hi: उसे शाबाशी देना
       en: Praise her for trying
       picture: speak-gently
     - hi: चित्र की हँसी उड़ाना
@@ -210,8 +210,8 @@
 - key: c12
   topicId: 3
   prompt:
-    hi: खाना बनाते हुए माँ ने मदद के लिए बुलाया। क्या करना ठीक है?
-    en: Mother calls you to help with the cooking. What should you do?
+    hi: खाना बनाते हुए दादी ने मदद के लिए बुलाया। क्या करना ठीक है?
+    en: Grandma calls you to help with the cooking. What should you do?
   options:
     - hi: सब्ज़ी लाकर देना
       en: Fetch the vegetables
@@ -224,17 +224,17 @@
       picture: hide
   correctIndex: 0
   explanation:
-    hi: बुलाने पर मदद के लिए जाना माँ का आदर है।
-    en: Going to help when called shows respect for Mother.
+    hi: बुलाने पर मदद के लिए जाना बड़ों का आदर है।
+    en: Going to help when called shows respect for our elders.
 - key: c13
   topicId: 3
   prompt:
     hi: पापा धूप से लौटे हैं और प्यासे हैं। क्या करना ठीक है?
     en: Papa is back from the hot sun and is thirsty. What should you do?
   options:
-    - hi: खेलने की ज़िद करना
-      en: Make him play ball
-      picture: invite-to-play
+    - hi: खिलौने की ज़िद करना
+      en: Demand a new toy
+      picture: demand-toy
     - hi: बैठे रहना
       en: Just keep sitting
       picture: stay-seated
@@ -407,11 +407,11 @@
       en: Just buying new crayons
       picture: crayon
     - hi: रोज़ थोड़ा लिखना
-      en: Write a little daily
+      en: Writing a little daily
       picture: practise-writing
-    - hi: माँ से लिखवाना
-      en: Letting Mother do it
-      picture: leave-to-mother
+    - hi: बैठकर सोचते रहना
+      en: Sitting and wishing
+      picture: stay-seated
   correctIndex: 1
   explanation:
     hi: लिखावट अपने अभ्यास से ही सुधरती है।
@@ -457,8 +457,8 @@
 - key: c25
   topicId: 5
   prompt:
-    hi: पढ़ते समय तुम अटकते हो। अच्छा पढ़ना कैसे आएगा?
-    en: You stumble when you read. How will you get better?
+    hi: पढ़ते समय कई शब्द कठिन लगते हैं। अच्छा पढ़ना कैसे आएगा?
+    en: Many words are hard for you to read. How will you get better?
   options:
     - hi: पढ़ाई से छिपकर
       en: By hiding at reading time
@@ -533,7 +533,7 @@
 - key: c29
   topicId: 6
   prompt:
-    hi: किसी का पैर गलती से तुम्हें लग गया। क्या करना ठीक है?
+    hi: किसी का पैर गलती से तुम्हारे पैर पर पड़ गया। क्या करना ठीक है?
     en: Someone steps on your foot by mistake. What should you do?
   options:
     - hi: शांति से बताना

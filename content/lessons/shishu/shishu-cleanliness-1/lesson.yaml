@@ -12,11 +12,11 @@ story:
 
     अम्मूम्मा हँसीं, “ये भूरे दस्ताने भी खाओगे?”
 
-    अप्पू ने हाथ देखे। पेट बोला, अभी खाओ! पर अप्पू नल पर गया। आगे मल, पीछे मल, उँगलियों के बीच मल। भूरा पानी बह गया, छल, छल, छल।
+    अप्पू ने हाथ देखे। पेट बोला, अभी खाओ! पर अप्पू नल पर गया और साबुन लिया। आगे मल, पीछे मल, उँगलियों के बीच मल। भूरा पानी बह गया, छल, छल, छल।
 
     “दस्ताने उतर गए! अब दो पकौड़े!”
   en: |-
-    Appu was making mud boats. Sniff, sniff. Hot banana fritters! Out shot his hand.
+    Appu was making mud boats in the yard. Sniff, sniff. Hot banana fritters! Out shot his hand.
 
     His grandmother laughed. “Will you eat those brown gloves too?”
 
@@ -52,8 +52,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: अप्पू के हाथों में मिट्टी है और भूख लगी है। पहले क्या करना है?
-      en: Appu is hungry, and his hands are muddy. What comes first?
+      hi: अप्पू की तरह तुम्हारे हाथों में मिट्टी लगी है और भूख भी लगी है। पहले क्या करना है?
+      en: Like Appu, you are hungry and your hands are muddy. What comes first?
     options:
       - hi: कपड़ों से हाथ पोंछना
         en: Wipe hands on clothes

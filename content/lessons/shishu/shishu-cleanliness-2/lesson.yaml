@@ -66,8 +66,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: पीहू सुबह सोकर उठी है। इनमें से पहले क्या करना है?
-      en: Pihu has just woken up. Which of these comes first?
+      hi: पीहू की तरह तुम्हारी नींद अभी खुली है। इनमें से पहले क्या करना है?
+      en: Like Pihu, you have just woken up. Which of these comes first?
     options:
       - hi: मीठा लड्डू खाना
         en: Eating a laddu

@@ -63,8 +63,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: साइरस खेलकर धूल से भर गया है। क्या करना ठीक है?
-      en: Cyrus is covered in dust after playing. What should he do?
+      hi: साइरस की तरह तुम्हारे हाथ-पैर धूल में सने हैं। क्या करना ठीक है?
+      en: Like Cyrus, you are covered in dust. What should you do?
     options:
       - hi: ऐसे ही सो जाना
         en: Go straight to bed

@@ -52,8 +52,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: कबीर को फूल पर तितली दिखी। क्या करना ठीक है?
-      en: Kabir sees a butterfly on a flower. What is the right thing to do?
+      hi: कबीर की तरह तुम्हें फूल पर तितली दिखी। क्या करना ठीक है?
+      en: Like Kabir, you see a butterfly on a flower. What is the right thing to do?
     options:
       - hi: जाल में पकड़ना
         en: Catch it in a net
@@ -94,9 +94,9 @@ questions:
       - hi: पैर से तोड़ना
         en: Kick it over
         picture: stamp-ants
-      - hi: उस पर पानी उछालना
-        en: Splash water on it
-        picture: splash-water
+      - hi: उस पर पानी डालना
+        en: Pour water on it
+        picture: flood-ants
       - hi: उससे बचकर निकलना
         en: Walk around it
         picture: spare-ants

@@ -56,16 +56,16 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: नया लड़का तोम्बा अकेला खड़ा है। चिन्मयी क्या करे?
-      en: Tomba, the new boy, stands alone. What should Chinmayi do?
+      hi: नया लड़का तोम्बा अकेला खड़ा है। तुम्हें क्या करना चाहिए?
+      en: Tomba, the new boy, stands alone. What should you do?
     options:
-      - hi: अकेले खेलती रहे
+      - hi: अकेले खेलते रहना
         en: Keep playing alone
         picture: play-alone
-      - hi: दूसरों से बातें करे
+      - hi: दूसरों से बातें करना
         en: Chat with the others
         picture: chat
-      - hi: खेल में बुलाए
+      - hi: खेल में बुलाना
         en: Ask him to come and play
         picture: invite-to-play
     correctIndex: 2

@@ -10,7 +10,7 @@ story:
   hi: |-
     “इतने सारे अक्षर! मुझसे नहीं होगा।” कयल ने स्लेट सरका दी।
 
-    पाटी ने छत के नीचे रखा घड़ा दिखाया। टप, टप। “कल यह खाली था। अब झाँको।” घड़ा भरा था!
+    दादी को वह पाटी कहती थी। पाटी ने टपकती छत के नीचे रखा घड़ा दिखाया। टप, टप। “कल यह खाली था। अब झाँको।” घड़ा भरा था!
 
     कयल ने बस दो अक्षर लिखे। अगली शाम दो और। फिर दो और। टप, टप।
 
@@ -18,7 +18,7 @@ story:
   en: |-
     “So many letters! I can’t.” Kayal pushed her slate away.
 
-    Paati, her grandmother, pointed to a pot under the roof. Plip, plop. “Yesterday it was empty. Look now.” It was full!
+    Paati, her grandmother, pointed to a pot under the dripping roof. Plip, plop. “Yesterday it was empty. Look now.” It was full!
 
     Kayal wrote just two letters. Next evening, two more. Then two more. Plip, plop.
 
@@ -55,12 +55,12 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: कयल को बहुत सारे अक्षर सीखने हैं। वह कैसे सीखेगी?
-      en: Kayal has many letters to learn. How will she learn them?
+      hi: कयल की तरह तुम्हें बहुत सारे अक्षर सीखने हैं। कैसे सीखें?
+      en: Like Kayal, you have many letters to learn. How will you learn them?
     options:
-      - hi: किसी बड़े पर छोड़कर
-        en: By leaving it to others
-        picture: leave-to-mother
+      - hi: दिन भर टीवी देखकर
+        en: By watching television
+        picture: watch-tv
       - hi: रोज़ थोड़ा लिखकर
         en: By writing daily
         picture: practise-writing

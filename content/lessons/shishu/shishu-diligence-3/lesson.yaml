@@ -62,11 +62,11 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: निमा को फीता बाँधना नहीं आता। सीखने के लिए क्या करना होगा?
-      en: Nima cannot tie her laces. What will help her learn?
+      hi: निमा की तरह तुम्हें फीता बाँधना नहीं आता। सीखने के लिए क्या करना होगा?
+      en: Like Nima, you cannot tie your laces. What will help you learn?
     options:
       - hi: शिक्षक से पूछना
-        en: Ask a teacher to show her
+        en: Ask a teacher to show you
         picture: ask-teacher
       - hi: बैठकर राह देखना
         en: Sit and wait for help

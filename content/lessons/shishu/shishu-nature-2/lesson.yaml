@@ -8,7 +8,7 @@ pictureDescription:
   en: Rohan waters a young neem with a mug while his big sister watches.
 story:
   hi: |-
-    चट! रोहन ने छोटे नीम का पत्ता नोचा। चट! एक और।
+    चट! उदयपुर के बाग़ में रोहन ने छोटे नीम का पत्ता नोचा। चट! एक और।
 
     दीदी बोलीं, “अरे, ये तो पेड़ के हरे बाल हैं!”
 
@@ -18,9 +18,9 @@ story:
 
     रोहन मग भर पानी लाया। “माफ़ करना, नीम। नए बाल उगा लो। अब नहीं खींचूँगा।”
   en: |-
-    Snap! Rohan pulled a leaf off the little neem. Snap! Another.
+    Snap! In a park in Udaipur, Rohan pulled a leaf off the little neem. Snap! Another.
 
-    “Oh!” said Didi. “Those are the tree’s green hair!”
+    “Oh!” said Didi. “That is the tree’s green hair!”
 
     Rohan touched his own head. How it had hurt when the comb got stuck!
 

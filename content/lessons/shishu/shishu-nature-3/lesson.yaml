@@ -60,8 +60,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: हेतल ने सुना, नल टपक रहा है। क्या करना ठीक है?
-      en: Hetal hears the tap dripping. What should she do?
+      hi: हेतल की तरह तुमने सुना कि नल टपक रहा है। क्या करना ठीक है?
+      en: Like Hetal, you hear a tap dripping. What should you do?
     options:
       - hi: बहता छोड़ देना
         en: Leave it running
@@ -96,8 +96,8 @@ questions:
       en: Apah means the waters. Water brings joy to all.
   - key: q3
     prompt:
-      hi: गर्मी में छत पर चिड़ियाँ प्यासी हैं। क्या करना ठीक है?
-      en: The birds on your roof are thirsty in summer. What should you do?
+      hi: गर्मी है और आँगन में चिड़ियाँ प्यासी हैं। क्या करना ठीक है?
+      en: The birds in your yard are thirsty in summer. What should you do?
     options:
       - hi: कटोरे में पानी रखना
         en: Put out a water bowl

@@ -63,16 +63,16 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: गुड़िया के अम्मा-बाबूजी थककर लौटे हैं। वह क्या करे?
-      en: Gudiya’s parents come home tired. What should she do?
+      hi: गुड़िया के अम्मा-बाबूजी की तरह तुम्हारे बड़े थककर लौटे हैं। क्या करना ठीक है?
+      en: Like Gudiya’s parents, your grown-ups come home tired. What should you do?
     options:
-      - hi: पानी लाकर दे
+      - hi: पानी लाकर देना
         en: Bring them water
         picture: bring-water
-      - hi: अपना खेल खेलती रहे
-        en: Carry on with her game
+      - hi: अपना खेल खेलते रहना
+        en: Carry on with your game
         picture: play-alone
-      - hi: खिलौना माँगे
+      - hi: खिलौना माँगना
         en: Ask them for a toy
         picture: demand-toy
     correctIndex: 0

@@ -49,16 +49,16 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: मैडम ने स्तानज़िन को नाम लिखना सिखाया। अब वह क्या करे?
-      en: Madam taught Stanzin to write his name. What should he do now?
+      hi: स्तानज़िन की तरह तुमने भी मैडम से नाम लिखना सीखा। अब क्या करना ठीक है?
+      en: Like Stanzin, you learned to write your name from Madam. What should you do now?
     options:
-      - hi: बिना बोले भाग जाए
+      - hi: बिना बोले भाग जाना
         en: Run off without a word
         picture: run-away
-      - hi: मैडम को धन्यवाद कहे
+      - hi: मैडम को धन्यवाद कहना
         en: Say thank you to her
         picture: greet-teacher
-      - hi: इनाम की ज़िद करे
+      - hi: इनाम की ज़िद करना
         en: Demand a prize
         picture: demand-toy
     correctIndex: 1

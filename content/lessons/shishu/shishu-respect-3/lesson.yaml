@@ -16,7 +16,7 @@ story:
 
     उसने एक तौलिया उठाया। इधर मोड़ा, उधर मोड़ा। “अम्मा, यह वाला काम मेरी उँगलियों का!”
   en: |-
-    Lasya lives with her Amma, who is a nurse.
+    Lasya’s Amma is a nurse. It is just the two of them at home.
 
     Lasya counted Amma’s jobs. Making idlis, one. Plaiting hair, two. Going to the hospital, three. Soon all ten fingers were used up!
 
@@ -52,8 +52,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: लास्या की अम्मा थकी हैं और कपड़े पड़े हैं। मदद कैसे होगी?
-      en: Lasya’s Amma is tired, and the washing is waiting. What would help?
+      hi: लास्या की अम्मा की तरह तुम्हारी माँ थकी हैं। धुले कपड़े पड़े हैं। मदद कैसे होगी?
+      en: Like Lasya’s Amma, your mother is tired. The clean washing is waiting. What would help?
     options:
       - hi: कपड़े तह करना
         en: Help fold the clothes
@@ -66,8 +66,8 @@ questions:
         picture: play-phone
     correctIndex: 0
     explanation:
-      hi: मिलकर करने से अम्मा का काम हल्का होता है।
-      en: Sharing the job makes Amma’s work lighter.
+      hi: मिलकर करने से माँ का काम हल्का होता है।
+      en: Sharing the job makes Mother’s work lighter.
   - key: q2
     prompt:
       hi: “माता गुरुतरा भूमेः।” धरती से भी बढ़कर कौन है?

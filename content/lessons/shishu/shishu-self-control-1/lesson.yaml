@@ -52,8 +52,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: भाई ने मिष्टी की मीनार गिरा दी। गुस्से में पहले क्या करना ठीक है?
-      en: Mishti’s brother knocked down her tower. She is angry. What should she do first?
+      hi: मिष्टी की मीनार की तरह तुम्हारी मीनार भी किसी ने गिरा दी। गुस्से में पहले क्या करना ठीक है?
+      en: Like Mishti, you are angry that your tower was knocked down. What should you do first?
     options:
       - hi: खिलौनों को लात मारना
         en: Kick the toys about

@@ -18,7 +18,7 @@ story:
 
     तभी ढोल बजा। ढम, ढमा, ढम! वीर ढोल वाले के थकने तक नाचा।
   en: |-
-    At a wedding in Jodhpur, out came the jalebis. Round and round, hot and sweet!
+    At Didi’s wedding in Jodhpur, out came the jalebis. Round and round, hot and sweet!
 
     Veer ate one. Crunch! Veer ate two. Crunch!
 
@@ -67,7 +67,7 @@ questions:
         picture: hide
       - hi: प्यार से मना करे
         en: Say no, thank you
-        picture: speak-gently
+        picture: refuse-sweets
     correctIndex: 2
     explanation:
       hi: पेट भरने पर रुक जाओ, तो पेट नहीं दुखता।
@@ -80,10 +80,10 @@ questions:
       - hi: एक लड्डू खाना
         en: One small laddu
         picture: eat-one-sweet
-      - hi: ढेर मिठाई खाना
+      - hi: ढेर सारी मिठाई खाना
         en: Heaps of sweets
         picture: eat-many-sweets
-      - hi: भूख भर खाना खाना
+      - hi: जितनी भूख, उतना खाना
         en: One ordinary meal
         picture: eat
     correctIndex: 1
@@ -106,5 +106,5 @@ questions:
         picture: play-phone
     correctIndex: 0
     explanation:
-      hi: परदे से हटकर खेलने से आँखों को आराम मिलता है।
+      hi: टीवी और फ़ोन से हटकर खेलने से आँखों को आराम मिलता है।
       en: Playing away from screens rests your eyes.

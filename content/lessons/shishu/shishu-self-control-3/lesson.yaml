@@ -8,13 +8,13 @@ pictureDescription:
   en: At the fair, Lipsa laughs with her pinwheel as Bapa walks beside her.
 story:
   hi: |-
-    कटक में बाली जात्रा का मेला लगा। लिप्सा बोली, “गेंद चाहिए! बस चाहिए! वह भी, वह भी!”
+    कटक में बाली जात्रा का मेला लगा। लिप्सा बोली, “मुझे गेंद चाहिए! वह बड़ी बस चाहिए! वह भी, वह भी!”
 
     बापा बोले, “कोई एक।”
 
     लिप्सा ने फिरकी चुनी। पर आँखें बड़ी बस पर अटकी रहीं। तभी नदी से हवा आई। फिर्र!
 
-    लिप्सा ने दुकान से मुँह मोड़ा और दौड़ी। फिर्र, फिर्र! सारे रंग घुल गए।
+    लिप्सा ने दुकान से मुँह मोड़ा और बापा के साथ दौड़ी। फिर्र, फिर्र! सारे रंग घुल गए।
 
     “बापा, देखो! मेरे हाथ में पूरा मेला घूम रहा है!”
   en: |-
@@ -24,7 +24,7 @@ story:
 
     Lipsa chose a pinwheel. But her eyes kept going back to the bus. Then a breeze blew from the river. Whirr!
 
-    She turned from the stall and ran. Whirr, whirr! All the colours melted together.
+    She turned from the stall and ran along with Bapa. Whirr, whirr! All the colours melted together.
 
     “Look, Bapa! The whole fair is spinning in my hand!”
 verse:
@@ -81,7 +81,7 @@ questions:
         en: One who demands more
         picture: demand-toy
       - hi: जो अपनी चीज़ में खुश है
-        en: One glad with his toy
+        en: One who enjoys his toy
         picture: enjoy-toy
       - hi: जो दूसरे की चीज़ छीने
         en: One who grabs from others

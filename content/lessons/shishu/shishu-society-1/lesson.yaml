@@ -56,16 +56,16 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: नई लड़की मावी खाने के समय अकेली है। ईशान क्या करे?
-      en: Mawii, the new girl, is alone at lunch. What should Ishaan do?
+      hi: नई लड़की मावी खाने के समय अकेली है। तुम्हें क्या करना चाहिए?
+      en: Mawii, the new girl, is alone at lunch. What should you do?
     options:
-      - hi: अकेले खाता रहे
-        en: Eat by himself
+      - hi: अकेले खाते रहना
+        en: Eat by yourself
         picture: eat
-      - hi: पुराने दोस्त से बतियाए
+      - hi: पुराने दोस्त से बतियाना
         en: Chat with an old friend
         picture: chat
-      - hi: मिल-बाँटकर खाए
+      - hi: मिल-बाँटकर खाना
         en: Share lunch with her
         picture: share-food
     correctIndex: 2

@@ -59,8 +59,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: तीन टाँग की दौड़ में आलिया और गौरी गिर रही हैं। क्या करना ठीक है?
-      en: Alia and Gauri keep falling in the three-legged race. What will help?
+      hi: आलिया और गौरी की तरह तुम्हारी जोड़ी तीन टाँग की दौड़ में गिर रही है। क्या करना ठीक है?
+      en: Like Alia and Gauri, you and your partner keep falling in the three-legged race. What will help?
     options:
       - hi: और तेज़ भागना
         en: Run even faster
@@ -74,7 +74,7 @@ questions:
     correctIndex: 1
     explanation:
       hi: कदम से कदम मिले, तो कोई नहीं गिरता।
-      en: When their steps match, nobody falls.
+      en: When your steps match, nobody falls.
   - key: q2
     prompt:
       hi: “सं गच्छध्वम्” कैसे चलने को कहता है?

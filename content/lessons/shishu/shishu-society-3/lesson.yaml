@@ -10,7 +10,7 @@ story:
   hi: |-
     अंडमान में सैमुअल का जन्मदिन था। मम्मी बोलीं, “एक दुआ माँगो।”
 
-    “मैं खुश रहूँ।” वह फूँकने ही वाला था। “रुको! मम्मी भी।”
+    “मैं खुश रहूँ।” वह फूँक मारने ही वाला था। “रुको! मम्मी भी।”
 
     “रुको! बस वाले अंकल भी। और रीना, जिसे ज़ुकाम है। और समुद्र के कछुए!”
 
@@ -90,7 +90,7 @@ questions:
         en: Happy
         picture: dance
       - hi: सोए हुए
-        en: Sleepy
+        en: Asleep
         picture: sleep
       - hi: चुपचाप
         en: Silent
@@ -107,8 +107,8 @@ questions:
       - hi: खुले मुँह छींकना
         en: Sneeze into the air
         picture: sneeze-openly
-      - hi: हाथ में छींककर पोंछना
-        en: Sneeze in your hand and wipe it
+      - hi: कपड़ों से नाक-हाथ पोंछना
+        en: Wipe it all on your clothes
         picture: wipe-on-shirt
       - hi: मुँह पर रूमाल लगाना
         en: Cover up with a hanky

@@ -58,8 +58,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: आरव ने लूडो में दो घर ज़्यादा चल दिए। अब क्या करना ठीक है?
-      en: Aarav moved two extra squares in ludo. What is right now?
+      hi: आरव की तरह तुमने लूडो की गोटी दो घर ज़्यादा बढ़ा दी। अब क्या करना ठीक है?
+      en: Like Aarav, you moved two extra squares in ludo. What should you do now?
     options:
       - hi: चुप रह जाना
         en: Say nothing at all

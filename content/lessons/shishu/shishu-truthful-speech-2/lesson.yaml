@@ -63,21 +63,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: दूध मीनू से गिरा, पर डाँट बिल्ली को पड़ी। मीनू क्या करे?
-      en: Meenu spilled the milk, but the cat was scolded. What should Meenu do?
+      hi: मीनू की तरह तुमसे दूध गिरा, पर डाँट बिल्ली को पड़ी। क्या करना ठीक है?
+      en: Like Meenu, you spilled the milk, but the cat was scolded. What should you do?
     options:
-      - hi: अम्मा को सच बताए
-        en: Tell Amma the truth
+      - hi: माँ को सच बताना
+        en: Tell Mother the truth
         picture: admit-mistake
-      - hi: बिल्ली को और डाँटे
+      - hi: बिल्ली को और डाँटना
         en: Scold the cat as well
         picture: blame-cat
-      - hi: चुपचाप खड़ी रहे
+      - hi: चुपचाप खड़े रहना
         en: Stand there quietly
         picture: stay-silent
     correctIndex: 0
     explanation:
-      hi: मीनू सच बताएगी, तभी बिल्ली डाँट से बचेगी।
+      hi: सच बताने से ही बिल्ली डाँट से बचेगी।
       en: Only the truth can save the cat from the blame.
   - key: q2
     prompt:

@@ -18,7 +18,7 @@ story:
 
     सेब लाल हुआ। फिर फ़तेह का पूरा ट्रैक्टर भी।
   en: |-
-    One red crayon. Two twins.
+    One red crayon. Two children.
 
     “Mine!” shouted Gurnoor. “Mine!” shouted Fateh, even louder. Tug this way, tug that way. Their ears began to hurt.
 

@@ -65,7 +65,7 @@ func (t *Tokens) parseAccessToken(accessToken string) (uuid.UUID, error) {
 }
 
 func (t *Tokens) encrypt(plaintext string) []byte {
-	return t.cipher.Seal(nil, nil, []byte(plaintext), nil)
+	return t.cipher.Seal(nil, nil, []byte(plaintext), nil) //nolint:gosec // This AEAD generates its own nonce.
 }
 
 func (t *Tokens) decrypt(ciphertext []byte) (string, error) {

@@ -41,5 +41,5 @@ func (s *Server) downloadMedia(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("Content-Type", file.ContentType)
 	w.Header().Set("X-Content-Type-Options", "nosniff")
 	w.Header().Set("Cache-Control", "public, max-age=604800, immutable")
-	http.ServeFile(w, r, s.MediaFiles.GetPath(file))
+	http.ServeFile(w, r, s.MediaFiles.GetPath(file)) //nolint:gosec // GetFile accepts only a hash.
 }

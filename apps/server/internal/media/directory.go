@@ -40,16 +40,12 @@ func NewDirectory(path string) (*Directory, error) {
 	return &Directory{path: path}, nil
 }
 
-// Inspect returns the type and size of the file at path, and refuses one that cannot be published.
-func Inspect(path string) (model.MediaFile, error) {
-	info, err := os.Stat(path)
-	if err != nil {
-		return model.MediaFile{}, err
-	}
-	if info.Size() > MaxFileBytes {
+// Inspect detects the type of a file from its first bytes, and refuses one that cannot be published.
+func Inspect(reader io.Reader, sizeBytes int64) (model.MediaFile, error) {
+	if sizeBytes > MaxFileBytes {
 		return model.MediaFile{}, apperror.New(model.ProblemCodeBodyTooLarge, "file is larger than %d bytes", MaxFileBytes)
 	}
-	detected, err := mimetype.DetectFile(path)
+	detected, err := mimetype.DetectReader(reader)
 	if err != nil {
 		return model.MediaFile{}, err
 	}
@@ -57,7 +53,20 @@ func Inspect(path string) (model.MediaFile, error) {
 	if typeIndex < 0 {
 		return model.MediaFile{}, apperror.Invalid("file has type %s, expected one of %v", detected, contentTypes)
 	}
-	return model.MediaFile{SizeBytes: info.Size(), ContentType: contentTypes[typeIndex]}, nil
+	return model.MediaFile{SizeBytes: sizeBytes, ContentType: contentTypes[typeIndex]}, nil
+}
+
+func inspectPath(path string) (model.MediaFile, error) {
+	file, err := os.Open(path) //nolint:gosec // The name is a hash or that of a temporary file.
+	if err != nil {
+		return model.MediaFile{}, err
+	}
+	defer file.Close()
+	info, err := file.Stat()
+	if err != nil {
+		return model.MediaFile{}, err
+	}
+	return Inspect(file, info.Size())
 }
 
 // Save stores the bytes of reader. A file appears under its name only when it is complete.
@@ -73,7 +82,7 @@ func (d *Directory) Save(reader io.Reader) (model.MediaFile, error) {
 	if _, err := io.Copy(io.MultiWriter(temporaryFile, hash), io.LimitReader(reader, MaxFileBytes+1)); err != nil {
 		return model.MediaFile{}, fmt.Errorf("write upload: %w", err)
 	}
-	file, err := Inspect(temporaryFile.Name())
+	file, err := inspectPath(temporaryFile.Name())
 	if err != nil {
 		return model.MediaFile{}, err
 	}
@@ -89,7 +98,7 @@ func (d *Directory) GetFile(sha256Hex string) (model.MediaFile, error) {
 	if !sha256Pattern.MatchString(sha256Hex) {
 		return model.MediaFile{}, apperror.Invalid("sha256 must be 64 lower-case hexadecimal digits")
 	}
-	file, err := Inspect(filepath.Join(d.path, sha256Hex))
+	file, err := inspectPath(filepath.Join(d.path, sha256Hex))
 	if errors.Is(err, fs.ErrNotExist) {
 		return model.MediaFile{}, apperror.NotFound("media file", sha256Hex)
 	}

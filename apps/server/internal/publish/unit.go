@@ -13,7 +13,7 @@ import (
 	"slices"
 	"strings"
 
-	"go.yaml.in/yaml/v3"
+	"go.yaml.in/yaml/v4"
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
@@ -52,7 +52,7 @@ func (u *Unit) hasFile(path string) bool {
 // readFile gives a WebVTT or JSON file the same bytes whichever editor saved it. The YAML decoder
 // does that by itself.
 func (u *Unit) readFile(path string) ([]byte, error) {
-	data, err := os.ReadFile(filepath.Join(u.rootDirectory, path))
+	data, err := fs.ReadFile(os.DirFS(u.rootDirectory), path)
 	if err != nil || !slices.Contains([]string{".vtt", ".json"}, filepath.Ext(path)) {
 		return data, err
 	}
@@ -70,9 +70,9 @@ func (u *Unit) decodeYAML(path string, target any) bool {
 	decoder := yaml.NewDecoder(bytes.NewReader(data))
 	decoder.KnownFields(true)
 	err = decoder.Decode(target)
-	if typeError, ok := errors.AsType[*yaml.TypeError](err); ok {
-		for _, message := range typeError.Errors {
-			u.addProblem(path, "%s", message)
+	if loadErrors, ok := errors.AsType[*yaml.LoadErrors](err); ok {
+		for _, fieldError := range loadErrors.Errors {
+			u.addProblem(path, "%v", fieldError)
 		}
 	} else if errors.Is(err, io.EOF) {
 		u.addProblem(path, "file is empty")
@@ -117,13 +117,14 @@ func (u *Unit) addMedia(path, typePrefix string) model.MediaFile {
 		u.addProblem(path, "file is missing")
 		return model.MediaFile{}
 	}
-	file, err := media.Inspect(filepath.Join(u.rootDirectory, path))
+	data, err := u.readFile(path)
+	if err != nil {
+		u.addProblem(path, "%v", err)
+		return model.MediaFile{}
+	}
+	file, err := media.Inspect(bytes.NewReader(data), int64(len(data)))
 	if err == nil && !strings.HasPrefix(file.ContentType, typePrefix) {
 		err = fmt.Errorf("file has type %s, expected %s", file.ContentType, typePrefix)
-	}
-	var data []byte
-	if err == nil {
-		data, err = u.readFile(path)
 	}
 	if err != nil {
 		u.addProblem(path, "%v", err)
@@ -136,7 +137,7 @@ func (u *Unit) addMedia(path, typePrefix string) model.MediaFile {
 
 // isGenerated reports whether the generator wrote the current bytes of the file at path.
 func (u *Unit) isGenerated(path, sha256Hex string) bool {
-	manifestPath := filepath.Join(filepath.Dir(path), "generated.json")
+	manifestPath := filepath.ToSlash(filepath.Join(filepath.Dir(path), "generated.json"))
 	if !u.hasFile(manifestPath) {
 		return false
 	}

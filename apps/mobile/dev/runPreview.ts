@@ -5,9 +5,10 @@ import path from 'node:path';
 
 const port = process.env.PREVIEW_PORT ?? '8391';
 const EXPO_ARGUMENTS: Record<string, string[] | undefined> = {
-  start: ['start', 'dev', '--web', '--localhost', '--port', port],
-  export: ['export', 'dev', '--platform', 'web', '--no-minify'],
-  serve: ['serve', 'dev', '--port', port],
+  start: ['start', '--web', '--localhost', '--port', port],
+  // A Boolean flag in last position would take the project directory as its value.
+  export: ['export', '--platform', 'web', '--no-minify', '--output-dir', 'dist'],
+  serve: ['serve', '--port', port],
 };
 const WASM_PATHS = [
   require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
@@ -15,7 +16,7 @@ const WASM_PATHS = [
   path.join(path.dirname(require.resolve('@lottiefiles/dotlottie-web')), 'dotlottie-player.wasm'),
 ];
 
-const [command, ...extraArguments] = process.argv.slice(2);
+const command = process.argv[2];
 const expoArguments = EXPO_ARGUMENTS[command];
 if (!expoArguments) throw new Error(`command is ${command}, expected start, export or serve`);
 
@@ -24,7 +25,7 @@ for (const wasmPath of WASM_PATHS) {
 }
 if (command !== 'export') console.log(`Sankalp preview: http://localhost:${port}`);
 
-const expo = fork(require.resolve('expo/bin/cli'), [...expoArguments, ...extraArguments], {
+const expo = fork(require.resolve('expo/bin/cli'), [...expoArguments, __dirname], {
   // Tailwind CSS looks for its configuration in the working directory.
   cwd: path.dirname(__dirname),
   execArgv: [],

@@ -30,6 +30,7 @@ const apiServer = {
       process.env.E2E_DATABASE_URL ??
       'postgres://postgres@127.0.0.1:5432/sankalp_e2e?sslmode=disable',
     RESET_DATABASE: 'true',
+    LOG_LEVEL: 'warn',
   },
 };
 

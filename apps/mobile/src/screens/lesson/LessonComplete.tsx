@@ -103,7 +103,15 @@ export function LessonComplete({ lesson, outcome }: LessonCompleteProps) {
             <ListItem
               icon={Hourglass}
               title={t('lesson.resolve.homeTask')}
-              value={t('lesson.resolve.reward', { points: POINTS.homeTask })}
+              trailing={
+                <StyledText
+                  variant="bodySmall"
+                  color="foregroundMuted"
+                  className="max-w-[50%] text-right"
+                >
+                  {t('lesson.resolve.reward', { points: POINTS.homeTask })}
+                </StyledText>
+              }
             />
           )}
         </ListGroup>

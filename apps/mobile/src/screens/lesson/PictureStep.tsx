@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   ActionButton,
   ActionFooter,
@@ -11,6 +11,7 @@ import {
 import { useLocalizedText } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTopic } from '../../store/selectors/content';
+import { NARROW_WINDOW_WIDTH } from '../../theme';
 import { StoryPicture } from './StoryPicture';
 import type { StepProps } from './StepButtons';
 
@@ -18,14 +19,18 @@ export function PictureStep({ lesson, onNext }: StepProps) {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const topic = useAppSelector((state) => selectTopic(state, lesson.topicId));
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <>
       <ScrollContent>
         <View className="-mx-gutter">
-          <StoryPicture lesson={lesson} className="aspect-[6/5] w-full" />
+          <StoryPicture
+            lesson={lesson}
+            className={isNarrow ? 'aspect-[3/2] w-full' : 'aspect-[6/5] w-full'}
+          />
         </View>
         <View className="grow items-center justify-center gap-1 pt-5">
-          <TopicEmblem topicId={lesson.topicId} size={64} className="mb-1" />
+          {!isNarrow && <TopicEmblem topicId={lesson.topicId} size={64} className="mb-1" />}
           {topic && (
             <StyledText variant="labelMedium" color="foregroundMuted" className="text-center">
               {t('lesson.picture.overline', {

@@ -66,7 +66,7 @@ export function PlaybackControls({ track, shouldAutoplay, onPosition }: Playback
   useEffect(() => startTrack(), [uri]);
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-4">
       <IconButton
         icon={isPlaying ? Pause : Play}
         variant="inverse"
@@ -82,11 +82,6 @@ export function PlaybackControls({ track, shouldAutoplay, onPosition }: Playback
         <StyledText isTabular {...CAPTION_PROPS}>
           {formatDuration(positionSeconds * 1000)}
         </StyledText>
-        {track.isSynthesized && (
-          <StyledText {...CAPTION_PROPS} className="shrink text-center">
-            {t('lesson.audio.synthesized')}
-          </StyledText>
-        )}
         <StyledText isTabular {...CAPTION_PROPS}>
           {formatDuration(durationSeconds * 1000)}
         </StyledText>
@@ -95,7 +90,7 @@ export function PlaybackControls({ track, shouldAutoplay, onPosition }: Playback
         icon={RotateCcw}
         accessibilityLabel={t('lesson.audio.restart')}
         onPress={() => playFrom(0)}
-        className="-mx-2"
+        className="-mx-3"
       />
     </View>
   );

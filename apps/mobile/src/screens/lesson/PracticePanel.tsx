@@ -11,7 +11,7 @@ import { useActiveChild } from '../shared/useActiveChild';
 
 const LEAF_COUNT = 24;
 const LEAF_PATH = 'M0-39Q-4-44 0-50Q4-44 0-39Z';
-const FIGURE_HEIGHT_RATIO = 0.32;
+const FIGURE_HEIGHT_RATIO = 0.34;
 const COMPACT_FIGURE_HEIGHT_RATIO = 0.2;
 
 interface PracticePanelProps {
@@ -27,7 +27,7 @@ export function PracticePanel({ lesson, isResolved }: PracticePanelProps) {
   const colors = useThemeColors();
   const { tint, accent } = useTopicColors(lesson.topicId);
   const track = localize(lesson, 'practiceAudio');
-  const isCompact = Boolean(track ?? localize(lesson, 'reflection'));
+  const isCompact = Boolean(localize(lesson, 'reflection'));
   const heightRatio = isCompact ? COMPACT_FIGURE_HEIGHT_RATIO : FIGURE_HEIGHT_RATIO;
   const figureSize = Math.round(useWindowDimensions().height * heightRatio);
 

@@ -6,6 +6,7 @@ import { MAX_BAR_FONT_SCALE, NARROW_WINDOW_WIDTH, useStage } from '../../theme';
 import { ReadAloudButton } from '../shared/ReadAloudButton';
 import { FigureBust } from './FigureBust';
 
+const SHORT_PROMPT_LENGTH = 40;
 const LONG_PROMPT_LENGTH = 60;
 const READ_ALOUD_BUTTON_SIZE = 72;
 
@@ -23,7 +24,8 @@ export function QuestionPrompt({ question, label, isAnswered }: QuestionPromptPr
   const prompt = localize(question, 'prompt');
   const isNarrow = width < NARROW_WINDOW_WIDTH || fontScale > MAX_BAR_FONT_SCALE;
   const isCrowded = isNarrow || prompt.length > LONG_PROMPT_LENGTH;
-  const regularVariant = isShishu ? 'headlineLarge' : 'headlineSmall';
+  const regularVariant =
+    isShishu && prompt.length <= SHORT_PROMPT_LENGTH ? 'headlineLarge' : 'headlineSmall';
 
   return (
     <View className="flex-row items-center gap-3 pt-2">

@@ -31,9 +31,16 @@ export function StoryStep({ lesson, onBack, onNext }: StepProps) {
       <StoryTranscript paragraphs={paragraphs} cueIndex={cueIndex}>
         <StoryPicture lesson={lesson} className="aspect-[14/9] w-full rounded-panel" />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <StyledText role="heading" variant="headlineSmall" className="grow basis-40">
-            {title}
-          </StyledText>
+          <View className="grow basis-40">
+            <StyledText role="heading" variant="headlineSmall">
+              {title}
+            </StyledText>
+            {track.isSynthesized && (
+              <StyledText variant="labelSmall" color="foregroundMuted">
+                {t('lesson.audio.synthesized')}
+              </StyledText>
+            )}
+          </View>
           {video && (
             <ActionButton
               isCompact

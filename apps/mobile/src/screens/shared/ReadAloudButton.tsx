@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function ReadAloudButton({ track, shouldAutoplay = true, size }: ReadAlou
   if (!uri) return null;
   return (
     <IconButton
-      icon={isPlaying ? Square : Volume2}
+      icon={isPlaying ? CircleStop : Volume2}
       variant="tonal"
       size={size}
       accessibilityLabel={t(isPlaying ? 'lesson.audio.stop' : 'lesson.audio.readAloud')}

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ export function PinnedVerse({ playback }: { playback: VersePlayback }) {
             ))}
           </View>
           <IconButton
-            icon={mode ? Square : Volume2}
+            icon={mode ? CircleStop : Volume2}
             variant="tonal"
             accessibilityLabel={t(mode ? 'lesson.audio.stop' : 'lesson.verse.listen')}
             onPress={mode ? playback.stop : () => playback.toggleMode('normal')}

@@ -38,8 +38,8 @@ export const VerseNotes = memo(function VerseNotesContent({ lesson }: { lesson: 
         <ListGroup>
           {lesson.wordMeanings.map((wordMeaning, index) => (
             <View key={index} accessible className="flex-row items-center gap-3 py-1">
-              <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-                <StyledText variant="verseSmall" className="shrink">
+              <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+                <StyledText variant="verseSmall" className="min-w-[46%] shrink">
                   {wordMeaning.word}
                 </StyledText>
                 <StyledText variant="bodySmall" color="foregroundMuted" className="shrink">

@@ -1,6 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Turtle from 'lucide-react-native/icons/turtle';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useMemo } from 'react';
@@ -91,7 +91,7 @@ export function VersePanel({ lesson, playback }: { lesson: Lesson; playback: Ver
             key={mode}
             isCompact
             variant="bordered"
-            icon={mode === playback.mode ? Square : icon}
+            icon={mode === playback.mode ? CircleStop : icon}
             label={t(mode === playback.mode ? 'lesson.audio.stop' : labelKey)}
             onPress={() => playback.toggleMode(mode)}
             className={mode === 'repeat' ? 'w-full' : 'grow basis-[45%]'}

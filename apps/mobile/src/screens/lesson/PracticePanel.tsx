@@ -5,7 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { ProfileFigure, StatusChip, StyledText } from '../../components';
 import type { Lesson } from '../../domain/types';
 import { useLocalizedText } from '../../i18n';
-import { useThemeColors, useTopicColors } from '../../theme';
+import { NARROW_WINDOW_WIDTH, useThemeColors, useTopicColors } from '../../theme';
 import { ReadAloudButton } from '../shared/ReadAloudButton';
 import { useActiveChild } from '../shared/useActiveChild';
 
@@ -27,9 +27,10 @@ export function PracticePanel({ lesson, isResolved }: PracticePanelProps) {
   const colors = useThemeColors();
   const { tint, accent } = useTopicColors(lesson.topicId);
   const track = localize(lesson, 'practiceAudio');
-  const isCompact = Boolean(localize(lesson, 'reflection'));
+  const { width, height } = useWindowDimensions();
+  const isCompact = width < NARROW_WINDOW_WIDTH || Boolean(localize(lesson, 'reflection'));
   const heightRatio = isCompact ? COMPACT_FIGURE_HEIGHT_RATIO : FIGURE_HEIGHT_RATIO;
-  const figureSize = Math.round(useWindowDimensions().height * heightRatio);
+  const figureSize = Math.round(height * heightRatio);
 
   return (
     <View className="grow items-center rounded-panel p-4" style={{ backgroundColor: tint }}>

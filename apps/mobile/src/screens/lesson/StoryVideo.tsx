@@ -77,7 +77,9 @@ export function StoryVideo(props: StoryVideoProps) {
 
   useEffect(() => {
     audioPlayer.suspend().finally(() => setIsAudioSuspended(true));
-    return () => void audioPlayer.resume();
+    return () => {
+      audioPlayer.resume();
+    };
   }, [audioPlayer]);
 
   return (

@@ -5,10 +5,10 @@ import path from 'node:path';
 
 const port = process.env.PREVIEW_PORT ?? '8391';
 const EXPO_ARGUMENTS: Record<string, string[] | undefined> = {
-  start: ['start', '--web', '--localhost', '--port', port],
-  // A Boolean flag in last position would take the project directory as its value.
-  export: ['export', '--platform', 'web', '--no-minify', '--output-dir', 'dist'],
-  serve: ['serve', '--port', port],
+  start: ['start', '--web', '--localhost', '--port', port, 'dev'],
+  // The project directory must come last, and a Boolean flag before it would take it as its value.
+  export: ['export', '--platform', 'web', '--no-minify', '--output-dir', 'dist', 'dev'],
+  serve: ['serve', '--port', port, 'dev/dist'],
 };
 const WASM_PATHS = [
   require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
@@ -25,7 +25,7 @@ for (const wasmPath of WASM_PATHS) {
 }
 if (command !== 'export') console.log(`Sankalp preview: http://localhost:${port}`);
 
-const expo = fork(require.resolve('expo/bin/cli'), [...expoArguments, __dirname], {
+const expo = fork(require.resolve('expo/bin/cli'), expoArguments, {
   // Tailwind CSS looks for its configuration in the working directory.
   cwd: path.dirname(__dirname),
   execArgv: [],

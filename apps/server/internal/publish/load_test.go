@@ -22,6 +22,7 @@ func TestLoad_WithErrorInLesson_NamesFileAndField(t *testing.T) {
 		"correctIndex too big": {"correctIndex: 0", "correctIndex: 2", `correctIndex of question "q1" is 2`},
 		"repeated key":         {"key: q2", "key: q1", "unique=Key"},
 		"syntax error":         {"order: 1", "order: 1: 2", "line 2"},
+		"tab indentation":      {"  devanagari", "\tdevanagari", `in "\tdevanagari`},
 		"second document":      {"practice:", "---\npractice:", "one YAML document"},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -78,7 +78,7 @@ func (u *Unit) decodeYAML(path string, target any) bool {
 		u.addProblem(path, "file is empty")
 		return false
 	} else if err != nil {
-		u.addProblem(path, "%v", err)
+		u.addProblem(path, "%v%s", err, quoteFailedLine(data, err))
 		return false
 	}
 	var remainder any
@@ -86,6 +86,16 @@ func (u *Unit) decodeYAML(path string, target any) bool {
 		u.addProblem(path, "file continues after a --- or ... line, expected one YAML document")
 	}
 	return true
+}
+
+// quoteFailedLine makes a tab or a no-break space visible, which the parser's message does not name.
+func quoteFailedLine(data []byte, err error) string {
+	lines := strings.Split(string(data), "\n")
+	loadError, ok := errors.AsType[*yaml.LoadError](err)
+	if !ok || loadError.Mark.Line < 1 || loadError.Mark.Line > len(lines) {
+		return ""
+	}
+	return fmt.Sprintf(", in %.60q", lines[loadError.Mark.Line-1])
 }
 
 func (u *Unit) checkFields(path, fieldPrefix string, value any) {

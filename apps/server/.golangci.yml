@@ -33,7 +33,7 @@ linters:
     depguard:
       rules:
         production:
-          files: ['**/cmd/sankalp/**', '**/internal/**', '!$test', '!**/postgrestest/**']
+          files: ['**/cmd/sankalp/**', '**/internal/**', '!$test', '!**/{jobs,postgres}test/**']
           deny:
             - { pkg: sankalp.org/server/dev, desc: production code must build without dev/ }
             - { pkg: sankalp.org/server/internal/postgres/postgrestest, desc: for tests only }

@@ -19,7 +19,7 @@ var codePattern = regexp.MustCompile(`^[A-Z0-9]{6}$`)
 func GenerateCode() string {
 	code := make([]byte, codeLength)
 	for index := range code {
-		code[index] = codeAlphabet[rand.IntN(len(codeAlphabet))]
+		code[index] = codeAlphabet[rand.IntN(len(codeAlphabet))] //nolint:gosec // The generator is ChaCha8.
 	}
 	return string(code)
 }

@@ -24,7 +24,7 @@ func (c *Contest) drawQuestions(pool []model.Question, history []Contest) {
 	}
 	var seed [32]byte
 	copy(seed[:], c.ID[:])
-	random := rand.New(rand.NewChaCha8(seed))
+	random := rand.New(rand.NewChaCha8(seed)) //nolint:gosec // Every replica must draw the same questions.
 
 	questions := slices.Clone(pool)
 	shuffleQuestions(random, questions)

@@ -39,7 +39,7 @@ func (e encodedStandings) VisitGetStandingsResponse(w http.ResponseWriter) error
 func writeEncodedBody(w http.ResponseWriter, contentType string, body []byte) error {
 	w.Header().Set("Content-Type", contentType)
 	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
-	_, err := w.Write(body)
+	_, err := w.Write(body) //nolint:gosec // body is JSON or PNG, never HTML.
 	return err
 }
 

@@ -43,7 +43,7 @@ func (p *Postgres) URL() string {
 
 // Start returns once the instance accepts connections, after crash recovery if it needs any.
 func (p *Postgres) Start(ctx context.Context) error {
-	if err := checkPortFree(p.port); err != nil {
+	if err := checkPortFree(ctx, p.port); err != nil {
 		return err
 	}
 	options := fmt.Sprintf("-h 127.0.0.1 -p %d -k %s", p.port, p.directory)

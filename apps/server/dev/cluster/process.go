@@ -24,7 +24,7 @@ type process struct {
 
 // startProcess runs command and returns once it accepts connections on port.
 func startProcess(ctx context.Context, command *exec.Cmd, logPath string, port int) (*process, error) {
-	if err := checkPortFree(port); err != nil {
+	if err := checkPortFree(ctx, port); err != nil {
 		return nil, err
 	}
 	logFile, err := os.OpenFile(logPath, os.O_CREATE|os.O_APPEND|os.O_WRONLY, 0o600)
@@ -49,7 +49,7 @@ func startProcess(ctx context.Context, command *exec.Cmd, logPath string, port i
 			return false, fmt.Errorf("exited with %s: %s", command.ProcessState, output)
 		default:
 		}
-		connection, err := net.Dial("tcp", formatAddress(port))
+		connection, err := new(net.Dialer).DialContext(ctx, "tcp", formatAddress(port))
 		return err == nil && connection.Close() == nil, nil
 	})
 	if err != nil {
@@ -65,8 +65,8 @@ func (p *process) kill() {
 }
 
 // checkPortFree keeps a run from sending load or faults to a server that it did not start.
-func checkPortFree(port int) error {
-	listener, err := net.Listen("tcp", formatAddress(port))
+func checkPortFree(ctx context.Context, port int) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", formatAddress(port))
 	if err != nil {
 		return fmt.Errorf("port %d must be free: %w", port, err)
 	}

@@ -18,7 +18,7 @@ func fillMask(canvas *image.Paletted, mask *image.Alpha, textColor color.RGBA) {
 	for y := mask.Rect.Min.Y; y < mask.Rect.Max.Y; y++ {
 		for x := mask.Rect.Min.X; x < mask.Rect.Max.X; x++ {
 			if shade := int(mask.AlphaAt(x, y).A) * shadeCount / 256; shade > 0 {
-				canvas.SetColorIndex(x, y, uint8(firstShadeIndex+shade))
+				canvas.SetColorIndex(x, y, uint8(firstShadeIndex+shade)) //nolint:gosec // A palette has at most 256 entries.
 			}
 		}
 	}
@@ -28,7 +28,7 @@ func fillMask(canvas *image.Paletted, mask *image.Alpha, textColor color.RGBA) {
 func ensureShades(canvas *image.Paletted, textColor color.RGBA) int {
 	shades := make(color.Palette, shadeCount)
 	for shade := range shades {
-		mix := func(from, to uint8) uint8 { return uint8(int(from) + (int(to)-int(from))*shade/(shadeCount-1)) }
+		mix := func(from, to uint8) uint8 { return uint8(int(from) + (int(to)-int(from))*shade/(shadeCount-1)) } //nolint:gosec // The result is between from and to.
 		shades[shade] = color.RGBA{R: mix(paperColor.R, textColor.R), G: mix(paperColor.G, textColor.G), B: mix(paperColor.B, textColor.B), A: 0xFF}
 	}
 	for index := len(canvas.Palette) - shadeCount; index >= 0; index -= shadeCount {

@@ -208,11 +208,11 @@
       en: Buy now, since it is a discount
     - hi: सबसे सस्ता पैक ले लेना
       en: Buy only the cheapest pack
-    - hi: बचत छोड़कर पापा के कार्ड से लेना
+    - hi: माता-पिता के कार्ड से ख़रीद लेना
       en: Use a parent’s card instead
   correctIndex: 0
   explanation:
-    hi: उलटी गिनती इसी लिए लगाई जाती है कि तुम सोचे बिना ख़र्च करो।
+    hi: उलटी गिनती इसीलिए लगाई जाती है कि तुम सोचे बिना ख़र्च करो।
     en: The countdown is there to make you spend without thinking.
 - key: b13
   topicId: 7

@@ -19,7 +19,7 @@
 - key: c02
   topicId: 1
   prompt:
-    hi: तुम्हारी गेंद से काँच टूटा, पर डाँट किसी और को पड़ रही है। सच्चाई क्या माँगती है?
+    hi: तुम्हारी गेंद से काँच टूटा, पर डाँट किसी और को पड़ रही है। ईमानदारी किसमें है?
     en: Your ball broke a window, but someone else is being blamed. What does honesty require?
   options:
     - hi: बाद में उसे दिलासा देना
@@ -181,7 +181,7 @@
 - key: c11
   topicId: 3
   prompt:
-    hi: दादी तीसरी बार वीडियो कॉल करना पूछ रही हैं। आदर किसमें है?
+    hi: दादी तीसरी बार वीडियो कॉल करने का तरीका पूछ रही हैं। आदर किसमें है?
     en: Grandmother asks for the third time how to make a video call. What shows respect?
   options:
     - hi: उनसे फ़ोन छीनकर कॉल ख़ुद लगा देना
@@ -236,16 +236,16 @@
   topicId: 3
   prompt:
     hi: “पृथिव्यां नास्ति तद् द्रव्यम्।” चाणक्य नीति के अनुसार धरती का कोई धन किसका ऋण नहीं चुका सकता?
-    en: “Pṛthivyāṃ nāsti tad dravyam.” Whose debt does Chanakya say no wealth on earth can repay?
+    en: “Pṛthivyāṃ nāsti tad dravyam.” According to Chanakya, whom can no wealth on earth repay?
   options:
     - hi: राजा का
-      en: A king’s
+      en: A king
     - hi: व्यापारी का
-      en: A merchant’s
+      en: A merchant
     - hi: पड़ोसी का
-      en: A neighbour’s
+      en: A neighbour
     - hi: गुरु का
-      en: A teacher’s
+      en: A teacher
   correctIndex: 3
   explanation:
     hi: गुरु का दिया ज्ञान जीवन भर साथ रहता है, इसलिए उसका मोल नहीं लगता।
@@ -275,7 +275,7 @@
     en: What is the right way to wash your hands before eating?
   options:
     - hi: साबुन से कम से कम बीस सेकंड
-      en: With soap, for twenty seconds
+      en: With soap, twenty seconds or more
     - hi: केवल पानी से पाँच सेकंड
       en: With water, for five seconds
     - hi: गीले रूमाल से अच्छी तरह पोंछकर
@@ -364,7 +364,7 @@
     hi: जाँची हुई उत्तर-पुस्तिका मिली और अंक कम हैं। अगली बार के लिए सबसे उपयोगी क्या है?
     en: Your test comes back with low marks. What helps most for next time?
   options:
-    - hi: केवल आते हुए सवाल दोहराना
+    - hi: केवल वही दोहराना जो पहले से आता है
       en: Revising what you already know
     - hi: कम अंक वालों से तुलना करना
       en: Finding out who scored even less

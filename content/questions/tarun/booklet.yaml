@@ -158,7 +158,7 @@
       en: Accept that effort is pointless
   correctIndex: 2
   explanation:
-    hi: नतीजे से सीखा जा सकता है। छोड़ना यह है कि नतीजा ही हमारे काम करने या न करने का फ़ैसला करे।
+    hi: नतीजे से सीखो, पर उसे यह तय मत करने दो कि काम जारी रखना है या नहीं।
     en: You can learn from a result without letting it decide whether you go on working.
 - key: b10
   topicId: 5
@@ -253,7 +253,7 @@
 - key: b15
   topicId: 8
   prompt:
-    hi: कक्षा की सैर के लिए बहुमत ने ऐसी जगह चुनी जहाँ व्हीलचेयर वाला साथी नहीं जा सकता। मॉनिटर क्या करे?
+    hi: कक्षा की सैर के लिए बहुमत ने ऐसी जगह चुनी जहाँ व्हीलचेयर से चलने वाला साथी नहीं जा सकता। मॉनिटर क्या करे?
     en: The class votes for a trip that a classmate in a wheelchair cannot join. What should the monitor do?
   options:
     - hi: बहुमत मानकर बात ख़त्म करे

@@ -163,8 +163,8 @@
 - key: c10
   topicId: 2
   prompt:
-    hi: गोलकीपर की चूक से टीम हार गई और सब उसे कोस रहे हैं। करुणा क्या करेगी?
-    en: Your goalkeeper’s error lost the match, and everyone is blaming her. What would compassion do?
+    hi: गोलकीपर की चूक से टीम हार गई और सब उसे कोस रहे हैं। करुणा रखने वाली साथी क्या करेगी?
+    en: Your goalkeeper’s error lost the match, and everyone is blaming her. What would a compassionate teammate do?
   options:
     - hi: सारा दोष रेफ़री पर डाल देगी
       en: Shift the blame to the referee

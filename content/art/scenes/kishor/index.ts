@@ -18,7 +18,6 @@ import { MoonLessonScene } from './MoonLessonScene';
 import { NewTimetableScene } from './NewTimetableScene';
 import { NotesForRivalScene } from './NotesForRivalScene';
 import { OneMoreRoundScene } from './OneMoreRoundScene';
-import { PhoneInKitchenScene } from './PhoneInKitchenScene';
 import { RumourOnTerraceScene } from './RumourOnTerraceScene';
 import { SandFilterScene } from './SandFilterScene';
 import { SchoolGateIntroductionScene } from './SchoolGateIntroductionScene';
@@ -26,6 +25,7 @@ import { SewingButtonScene } from './SewingButtonScene';
 import { SharedSongScene } from './SharedSongScene';
 import { StrainingWaterScene } from './StrainingWaterScene';
 import { SummerSaplingsScene } from './SummerSaplingsScene';
+import { TimedReadingScene } from './TimedReadingScene';
 import { WaitingAnHourScene } from './WaitingAnHourScene';
 import { WeddingGuestScene } from './WeddingGuestScene';
 
@@ -60,7 +60,7 @@ export const kishorScenes: StageScenes = {
   'kishor-diligence-1': { picture: SewingButtonScene },
   'kishor-diligence-2': { picture: SandFilterScene },
   'kishor-diligence-3': { picture: HillRunScene },
-  'kishor-self-control-1': { picture: PhoneInKitchenScene },
+  'kishor-self-control-1': { picture: TimedReadingScene },
   'kishor-self-control-2': { picture: OneMoreRoundScene },
   'kishor-self-control-3': { picture: WaitingAnHourScene },
   'kishor-nature-1': { picture: GhatCleanUpScene },

@@ -75,10 +75,10 @@ export function JackfruitFarewellScene() {
         }}
         expression="peaceful"
       />
-      <SoilMound x={790} y={856} scale={0.7} />
-      <Sapling x={790} y={840} scale={0.85} />
+      <SoilMound x={750} y={856} scale={0.7} />
+      <Sapling x={750} y={840} scale={0.55} />
       <DottedStroke
-        d="M812 620Q792 650 790 700M820 628Q808 660 808 710"
+        d="M826 666Q780 676 766 730M828 680Q796 700 788 770"
         color={palette.water}
         width={7}
       />

@@ -134,7 +134,7 @@ questions:
     options:
       - hi: व्याकरण से
         en: Grammar
-      - hi: मिठास से
+      - hi: चापलूसी से
         en: Flattery
       - hi: लय से
         en: Rhythm

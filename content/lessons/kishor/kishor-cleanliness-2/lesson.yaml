@@ -87,8 +87,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: कार्तिक रात तीन बजे तक पढ़ा और परीक्षा में आता हुआ सूत्र भूल गया। सबसे संभावित कारण क्या था?
-      en: Karthik studied until three at night, then forgot a formula he knew well. What is the likeliest cause?
+      hi: कार्तिक रात तीन बजे तक पढ़ा और परीक्षा में अच्छी तरह याद किया हुआ सूत्र भूल गया। सबसे संभावित कारण क्या था?
+      en: Karthik studied until three in the morning, then forgot a formula he knew well. What is the likeliest cause?
     options:
       - hi: उसने अभ्यास कम किया था
         en: He had practised too little
@@ -112,9 +112,9 @@ questions:
       - hi: कम से कम
         en: Minimal
       - hi: मनचाहा
-        en: Unlimited
+        en: As one pleases
       - hi: स्वादिष्ट
-        en: Enjoyable
+        en: Delicious
     correctIndex: 0
     explanation:
       hi: युक्त यानी न बहुत अधिक, न बहुत कम।

@@ -153,7 +153,7 @@ questions:
       - hi: सुबह दुगनी देर ब्रश करना
         en: Brush longer next morning
       - hi: मीठी सौंफ चबा लेना
-        en: Chew a sugary mint
+        en: Chew sugared fennel
       - hi: ऊपर से जूस पी लेना
         en: Wash it down with juice
       - hi: एक बार फिर ब्रश करना

@@ -8,7 +8,7 @@ pictureDescription:
   en: Ritwik stands with his head lowered while Meghna, holding her notebook, hears his apology.
 story:
   hi: |-
-    ऋत्विक किसी की भी नकल उतार सकता था, और कोलकाता के उस स्कूल में यही उसकी पहचान थी। एक दिन मेघना जवाब देते हुए एक शब्द पर अटक गई। छुट्टी में दोस्तों ने उकसाया, तो ऋत्विक ने हूबहू वैसे ही हकलाकर दिखा दिया। ख़ूब ठहाके लगे। मेघना दरवाज़े पर खड़ी थी।
+    ऋत्विक किसी की भी नकल उतार सकता था, और कोलकाता के उस स्कूल में यही उसकी पहचान थी। एक दिन मेघना जवाब देते हुए एक शब्द पर अटक गई। आधी छुट्टी में दोस्तों ने उकसाया, तो ऋत्विक ने हूबहू वैसे ही हकलाकर दिखा दिया। ख़ूब ठहाके लगे। मेघना दरवाज़े पर खड़ी थी।
 
     वह तो शाम तक भूल गया। तीन हफ़्ते बाद विज्ञान के एक सवाल पर पूरी कक्षा चुप थी, तभी उसकी नज़र मेघना की कॉपी पर पड़ी। सही जवाब वहाँ लिखा था। उसने याद करना चाहा कि मेघना ने आख़िरी बार हाथ कब उठाया था। उसे याद आ गया।
 
@@ -94,17 +94,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: ऋत्विक ने मेघना के हकलाने की नकल उतारी। किस बात से पता चलता है कि चोट गहरी थी?
-      en: Ritwik mimicked Meghna’s stammer. What shows that the hurt went deep?
+      hi: हकलाने की नकल उतारे जाने के बाद मेघना जवाब जानते हुए भी हाथ नहीं उठाती। इससे क्या पता चलता है?
+      en: Since her stammer was mimicked, Meghna keeps her hand down even when she knows the answer. What does this show?
     options:
-      - hi: उसने प्रधानाचार्य से शिकायत कर दी
-        en: She complained to the principal
-      - hi: वह भी ऋत्विक की नकल उतारने लगी
-        en: She began to mimic him in return
-      - hi: उसने अपनी कक्षा ही बदलवा ली
-        en: She moved to a different section
-      - hi: जवाब आने पर भी वह चुप रहने लगी
-        en: She knew answers but kept silent
+      - hi: पढ़ाई में उसकी रुचि नहीं रही
+        en: She has lost interest in her studies
+      - hi: वह उस मज़ाक को भूल चुकी है
+        en: She has forgotten about the joke
+      - hi: वह दूसरों को मौका देना चाहती है
+        en: She wants to give others a turn
+      - hi: मज़ाक की चोट अब तक भरी नहीं
+        en: The hurt has still not healed
     correctIndex: 3
     explanation:
       hi: एक मिनट के मज़ाक के बाद उसने हफ़्तों तक कक्षा में हाथ नहीं उठाया।

@@ -152,7 +152,7 @@ questions:
   - key: q4
     prompt:
       hi: पिछले हफ़्ते तुम्हें चिढ़ाने वाले सहपाठी की किताबें सीढ़ियों पर बिखर गईं। करुणा क्या कहती है?
-      en: A classmate who teased you last week drops his books on the stairs. What would compassion do?
+      en: A classmate who teased you last week drops his books on the stairs. What is the compassionate thing to do?
     options:
       - hi: पहले माफ़ी मँगवाना, फिर मदद करना
         en: Help once he has apologised

@@ -26,7 +26,7 @@ story:
 
     पहली बारिश तक नौ पौधे ज़िंदा थे।
   en: |-
-    In Komal’s village in Rajasthan, trees are planted whenever a girl is born. When her baby sister’s saplings went in, there were drums and photographs. Then summer came. Father left for work in Surat, Mother had the baby, and the family’s twelve saplings began to droop.
+    In Komal’s village in Rajasthan, trees are planted whenever a girl is born. When her baby sister’s saplings went in, there were drums and photographs. Then summer came. Father left for work in Surat, Mother was busy with the baby, and the family’s twelve saplings began to droop.
 
     Komal, who was thirteen, started saving the kitchen rinse water in a pot. Four trips every morning, just when her friends went to their henna class.
 

@@ -4,8 +4,8 @@ title:
   hi: तीसरी पंक्ति
   en: The third line
 pictureDescription:
-  hi: मावी हाथ में डस्टर लिए गणित के शिक्षक से बोर्ड पर लिखे हल के बारे में पूछ रही है।
-  en: Duster in hand, Mawii asks her maths teacher about a step on the blackboard.
+  hi: मावी हाथ में डस्टर लिए गणित के शिक्षक से बोर्ड पर बने तराज़ू के बारे में पूछ रही है।
+  en: Duster in hand, Mawii asks her maths teacher about the scales he has drawn on the blackboard.
 story:
   hi: |-
     “सबको समझ आ गया?” राल्ते सर ने पूछा। पूरी कक्षा ने सिर हिलाया, मावी ने भी। पर तीसरी पंक्ति में जोड़ का चिह्न अचानक घटाव कैसे बन गया, यह उसके पल्ले नहीं पड़ा था।
@@ -24,7 +24,7 @@ story:
 
     सर हँस पड़े। “छह साल से इस सवाल की राह देख रहा हूँ।” उस दिन उसकी बस छूट गई।
 
-    अगली सुबह बोर्ड पर तराज़ू पहले से बना था। सर ने पूछा, “कल किस-किस ने यों ही सिर हिलाया था?” धीरे-धीरे उन्नीस हाथ उठे। एक सहेली का था।
+    अगली सुबह बोर्ड पर तराज़ू पहले से बना था। सर ने पूछा, “कल किस-किस ने यों ही सिर हिलाया था?” धीरे-धीरे उन्नीस हाथ उठे। एक हाथ उसकी सहेली का था।
   en: |-
     “Everyone follow?” asked Mister Ralte. The whole class nodded, Mawii included. But she had no idea why the plus in the third line had suddenly become a minus.
 

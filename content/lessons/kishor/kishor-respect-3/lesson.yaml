@@ -138,7 +138,7 @@ questions:
       en: All of Sukmati’s learning had grown from that first letter.
   - key: q2
     prompt:
-      hi: चाणक्य नीति के अनुसार कितना सिखाने पर गुरु का ऋण चुकाना असंभव हो जाता है?
+      hi: चाणक्य नीति के अनुसार कम से कम कितना सिखाने पर गुरु का ऋण चुकाना असंभव हो जाता है?
       en: According to Chanakya, how little need a teacher teach for the debt to be beyond repaying?
     options:
       - hi: एक अक्षर
@@ -172,7 +172,7 @@ questions:
       en: Ṛṇa is debt. No wealth can free a student from the debt to a teacher.
   - key: q4
     prompt:
-      hi: साइकिल दौड़ जीतने पर पूछा गया कि किसने सिखाया। शुरुआत चौकीदार काका ने कराई थी, फिर कोच ने। क्या कहना ठीक है?
+      hi: साइकिल दौड़ जीतने पर पूछा गया कि किसने सिखाया। शुरुआत चौकीदार काका ने कराई थी, फिर कोच ने। किसका नाम लेना ठीक है?
       en: You win a cycle race. The watchman first taught you to ride, then a coach trained you. Whom do you credit?
     options:
       - hi: केवल कोच का, वे प्रशिक्षित हैं
@@ -181,7 +181,7 @@ questions:
         en: Only yourself, as you did the work
       - hi: केवल स्कूल का, वही अच्छा लगेगा
         en: Only the school, as it sounds best
-      - hi: काका और कोच, दोनों का नाम
+      - hi: काका और कोच, दोनों का
         en: Both the watchman and the coach
     correctIndex: 3
     explanation:

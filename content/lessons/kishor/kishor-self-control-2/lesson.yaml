@@ -155,7 +155,7 @@ questions:
   - key: q4
     prompt:
       hi: एक के बाद एक वीडियो अपने आप चलते हैं और तुम रोज़ देर से सोते हो। कौन-सा उपाय सबसे कारगर है?
-      en: Videos keep playing one after another, and you sleep late every night. What will work best?
+      en: Videos keep playing one after another, and you stay up late every night. What will work best?
     options:
       - hi: नींद आने तक देखते रहना
         en: Keep watching until you feel sleepy

@@ -145,7 +145,7 @@ questions:
       en: Sahasā means suddenly, without thinking.
   - key: q3
     prompt:
-      hi: भारवि के अनुसार सफलताएँ “विमृश्यकारी” को ख़ुद चुनती हैं। वह कौन है?
+      hi: भारवि के अनुसार समृद्धि “विमृश्यकारी” को ख़ुद चुनती है। वह कौन है?
       en: Bharavi says that good fortune chooses the “vimṛśyakārī”. Who is that?
     options:
       - hi: जो सबसे पहले काम करे
@@ -175,5 +175,5 @@ questions:
         en: Ask a friend to try it out first
     correctIndex: 1
     explanation:
-      hi: ठग जल्दी इसी लिए मचाते हैं कि तुम सोच न सको। ऐसे संदेश पर ओटीपी कभी मत दो।
+      hi: ठग जल्दी इसीलिए मचाते हैं कि तुम सोच न सको। ऐसे संदेश पर ओटीपी कभी मत दो।
       en: Cheats rush you so that you cannot think. Never give an OTP in reply to such a message.

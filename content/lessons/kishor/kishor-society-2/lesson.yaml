@@ -147,7 +147,7 @@ questions:
       - hi: केवल गुरु की
         en: The teacher’s alone
       - hi: हम दोनों की
-        en: That of us both
+        en: Ours together
       - hi: जीतने वाले की
         en: The winner’s
     correctIndex: 2

@@ -103,7 +103,7 @@ questions:
       hi: कबड्डी फ़ाइनल में साक्षी ने ख़ुद को आउट बताया और टीम हार गई। फिर भी बाद में विवाद उसी से क्यों सुलझवाया गया?
       en: Sakshi called herself out and her team lost the kabaddi final. Why was she later asked to settle a dispute?
     options:
-      - hi: वह नुकसान सहकर भी सच बोली थी
+      - hi: उसने नुकसान सहकर भी सच बोला था
         en: She had told the truth at a cost
       - hi: उसे खेल के नियम सबसे अच्छे आते थे
         en: She knew the rules better than anyone

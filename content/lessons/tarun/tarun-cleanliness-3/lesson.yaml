@@ -16,7 +16,7 @@ story:
 
     उसका मन हुआ कि डायरी फाड़ दे। वह तो ख़ुद को घर का ख़याल रखने वाली लड़की मानती थी। और दुकान पर न जाने का मतलब वह जानती थी। अगली बुराई उसी की होगी।
 
-    उसने हफ़्ते में एक शाम दुकान के लिए रखी, बाकी झील के लिए। सहेलियों के नए मज़ाक अब उसकी समझ में नहीं आते। दादू बहुत धीरे चलते हैं और किस्से दोहराते हैं।
+    उसने हफ़्ते में एक शाम दुकान के लिए रखी, बाकी दादू के साथ झील की सैर के लिए। सहेलियों के नए मज़ाक अब उसकी समझ में नहीं आते। दादू बहुत धीरे चलते हैं और किस्से दोहराते हैं।
 
     कल रात उसने लिखा, “रसायन फिर टाला। दीदा पर झल्लाई। दादू को पुल तक दो बार रुकना पड़ा, यह माँ को बताना है।”
   en: |-
@@ -28,7 +28,7 @@ story:
 
     She felt like tearing the diary up. She had always thought of herself as the caring one. And she knew what staying away from the stall would mean. The absent friend would be her.
 
-    She kept one evening a week for the stall and gave the rest to the lake. She no longer gets her friends’ new jokes. Dadu walks very slowly and repeats his stories.
+    She kept one evening a week for the stall and spent the rest walking round the lake with Dadu. She no longer gets her friends’ new jokes. Dadu walks very slowly and repeats his stories.
 
     Last night she wrote, “Put off chemistry again. Snapped at Grandma. Dadu had to rest twice before the bridge. Must tell Ma.”
 verse:
@@ -103,8 +103,8 @@ questions:
         en: That her grandfather demands too much
       - hi: कि उसका स्वभाव बदल नहीं सकता
         en: That her nature cannot be changed
-      - hi: अपनी छवि और आचरण का अंतर
-        en: A gap between self-image and conduct
+      - hi: कि उसके मानने और करने में अंतर है
+        en: That her self-image and acts differ
     correctIndex: 3
     explanation:
       hi: रोज़ का लेखा वह दोहराव दिखा देता है जो अपने बारे में हमारी राय से छिपा रहता है।

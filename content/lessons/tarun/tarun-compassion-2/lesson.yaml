@@ -20,7 +20,7 @@ story:
 
     “हम तेरे लिए लड़ रहे हैं, और तू उसकी तरफ़ है?” नील ने वीडियो मिटाया और बस्ता उठाकर चला गया। कई दिन जोएल ने अकेले खाना खाया।
 
-    सोहम को कभी पता नहीं चला। गलियारे में वह दिखता है, तो जोएल को आज भी गुस्सा आता है।
+    सोहम को कभी पता नहीं चला। गलियारे में वह दिखता है, तो जोएल को आज भी गुस्सा आता है। पर वह उसे जाने देता है।
   en: |-
     Four months of work lay in pieces. Soham, from class eight, had spun Joel’s wind turbine for a dare, so hard that the whole model fell. The Panaji science fair went ahead without Joel. It was his final year.
 

@@ -109,7 +109,7 @@ reflection:
   hi: अगर न प्रमाणपत्र मिले, न तस्वीर खिंचे, न कोई जाने, तो तुम अपने कौन-से अच्छे काम जारी रखोगे?
   en: With no certificate, no photograph and nobody knowing, which of your good deeds would you keep doing?
 practice:
-  hi: आज मुझे अपने लिए मेहनत करने वाले किसी व्यक्ति से पानी के लिए पूछना है।
+  hi: आज मुझे अपने लिए मेहनत करने वाले किसी व्यक्ति को पानी पिलाना है।
   en: Today I will offer water to someone whose work makes my day easier.
 homeTask:
   hi: घर पर सामान लाने या काम करने आए व्यक्ति को, किसी बड़े की मौजूदगी में, पानी पिलाओ।
@@ -134,7 +134,7 @@ questions:
       en: The rest could be done for the certificate. Once it is signed, the only reason left is the thirsty people.
   - key: q2
     prompt:
-      hi: राजा रन्तिदेव सिद्धियों और मोक्ष के बदले क्या चाहते हैं?
+      hi: राजा रन्तिदेव सिद्धियों और मोक्ष की जगह क्या चाहते हैं?
       en: What does King Rantideva ask for in place of powers and liberation?
     options:
       - hi: प्राणियों की पीड़ा अपने ऊपर लेना

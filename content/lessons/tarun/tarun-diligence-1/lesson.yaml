@@ -98,7 +98,7 @@ reflection:
   hi: नाकाम होने पर तुम अपने से क्या कहते हो? क्या वही शब्द किसी ऐसे से कहोगे जिससे तुम्हें प्यार है?
   en: What do you say to yourself when you fail? Would you say those words to someone you love?
 practice:
-  hi: आज मुझे “मुझसे नहीं होगा” की जगह यह लिखना है कि अटकाव ठीक कहाँ है।
+  hi: आज मुझे “मुझसे नहीं होगा” की जगह यह लिखना है कि मुश्किल ठीक किस जगह है।
   en: Today, instead of saying “I can’t”, I will write down exactly where I am stuck.
 homeTask:
   hi: सबसे कठिन विषय पर बीस मिनट लगाओ और घर में बताओ कि कौन-सी एक बात साफ़ हुई।

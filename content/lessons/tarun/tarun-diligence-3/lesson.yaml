@@ -28,7 +28,7 @@ story:
 
     A cloth shop had offered her a job, and wanted an answer that day. Giving up a sure wage to collect more refusals seemed foolish. She talked it over with her aunt, turned it down, and went to the school office. By evening she had a list of nine schemes. She even rang one trust that had rejected her, and learnt that her income certificate had expired.
 
-    A new one took four visits. Her friends went to Loktak Lake while she stood in queues. Four more letters regretted. Three offices never replied. A fund for weavers’ families granted half the fees.
+    A new one took four visits. Her friends went to Loktak Lake while she stood in queues. Four more letters of regret came. Three offices never replied. A fund for weavers’ families granted half the fees.
 
     “And the other half?” asked her aunt. Nine days remained. Thoibi put her finger on the last line of the list. “I haven’t been here yet.”
 verse:
@@ -90,7 +90,7 @@ verse:
     en: In the Sundara Kanda, Hanuman searches Ravana’s palace by night and cannot find Sita. He fears that she is dead and that his effort has been wasted. Then he tells himself this. Despair returns even afterwards, but at last he notices the Ashoka grove, which he has not yet searched.
 reflection:
   hi: 'किस काम के बारे में तुम कहते हो कि सब आज़मा लिया? गिनकर देखो: सचमुच कितने रास्ते आज़माए हैं?'
-  en: 'About what do you say, “I have tried everything”? Count: how many ways have you really tried?'
+  en: 'What makes you say, “I have tried everything”? Count: how many ways have you really tried?'
 practice:
   hi: आज मुझे किसी अटके काम के तीन नए रास्ते लिखने हैं और एक पर कदम बढ़ाना है।
   en: Today I will list three untried ways forward on something that is stuck, and start on one.

@@ -153,7 +153,7 @@ questions:
       - hi: खेत में कभी हल न चलाना
         en: Never ploughing any field
       - hi: गाँव के जलस्रोत पर खुदाई न करना
-        en: Not quarrying a village’s spring
+        en: Not digging at a village’s spring
       - hi: खुदाई को ऊँची दीवार के पीछे छिपा देना
         en: Screening a quarry with a high wall
       - hi: खुदाई सिर्फ़ रात में करना

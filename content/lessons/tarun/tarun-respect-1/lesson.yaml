@@ -10,7 +10,7 @@ story:
   hi: |-
     “तीसरी बार बता रही हूँ, पापा! इतना भी नहीं आता?” हरलीन ने फ़ोन छीना, बिजली का बिल भरा और लौटा दिया। पापा ने चश्मा उतारकर जेब में रख लिया। “ठीक है, पुत्तर। तू पढ़।”
 
-    अगले महीने उन्होंने नहीं पूछा। हरलीन को राहत मिली, जब तक माँ से यह पता नहीं चला कि वे आधे दिन दुकान बंद रखकर अमृतसर के बिजली दफ़्तर की कतार में खड़े रहे थे।
+    अगले महीने उन्होंने नहीं पूछा। हरलीन ने चैन की साँस ली। फिर माँ से पता चला कि वे आधे दिन दुकान बंद रखकर अमृतसर के बिजली दफ़्तर की कतार में खड़े रहे थे।
 
     उसी हफ़्ते विदाई समारोह के लिए बचपन की तस्वीरें ढूँढ़ते हुए उसे एक वीडियो मिला। पाँच साल की हरलीन जूते के फीते से जूझ रही थी। काली दाढ़ी वाले पापा फ़र्श पर बैठे थे। गाँठ खुल जाती, तो कहते, “कोई बात नहीं, एक बार और।” उसने गिना। ग्यारह बार। पीछे से माँ कह रही थीं कि दुकान को देर हो रही है।
 
@@ -133,14 +133,14 @@ reflection:
   en: What tone do you use with the people who raised you? Could you use the same tone with a friend?
 practice:
   hi: आज मुझे घर के किसी बड़े का दोहराया हुआ सवाल भी उतने ही धीरज से सुनना है जितना पहली बार।
-  en: Today I will answer an elder’s repeated question as patiently as if it were the first time.
+  en: Today I will listen to an elder’s repeated question as patiently as if it were the first time.
 homeTask:
   hi: घर के किसी बड़े को उनकी पसंद का एक काम सिखाओ, और उन्हें वह अपने हाथ से करने दो।
   en: Teach an elder at home one thing they want to learn, and let them do it with their own hands.
 questions:
   - key: q1
     prompt:
-      hi: हरलीन के झिड़कने के बाद पिता फ़ोन से बिल भरना पूछने के बजाय कतार में लगते हैं। इससे क्या पता चलता है?
+      hi: हरलीन के झिड़कने के बाद पिता उससे दोबारा पूछने के बजाय बिल भरने की कतार में लगते हैं। इससे क्या पता चलता है?
       en: After Harleen snaps at him, her father queues to pay a bill rather than ask her again. What does this suggest?
     options:
       - hi: उन्हें अब मदद की ज़रूरत नहीं रही
@@ -175,7 +175,7 @@ questions:
   - key: q3
     prompt:
       hi: माता-पिता के उपकार बताते हुए राम किस तरह के काम गिनाते हैं?
-      en: When Rama describes what a child owes to parents, what kind of acts does he list?
+      en: When Rama describes what parents do for a child, what kind of acts does he list?
     options:
       - hi: धन, भूमि और राज्य सौंप जाना
         en: Leaving wealth, land and a throne

@@ -20,7 +20,7 @@ story:
 
     उस रात स्क्रीन पर फिर वही फ़ोन चमका। प्रणव ने पहली सीढ़ी पहचान ली और वीडियो नहीं खोला।
   en: |-
-    The door slammed so hard that Grandmother’s photograph fell off the wall. Just before that, Pranav had shouted, “Where will you take all that pension you’re saving?”
+    The door slammed so hard that Grandmother’s photograph fell off the wall. Just before that, Pranav had shouted, “Why save your pension? You can’t take it with you!”
 
     Now the only sound in the Indore flat was glass being swept up. This was the grandfather who had sat up nine nights through his typhoid. Why had he not remembered that ten minutes ago?
 

@@ -8,7 +8,7 @@ pictureDescription:
   en: On an evening in the hills, Pema raises her hand to refuse her friend’s offer.
 story:
   hi: |-
-    विदाई की दावत के बाद वे छह लोग गंगटोक के ऊपर वाले मोड़ तक टहल आए थे। नीचे बत्तियाँ जलने लगी थीं। तभी डिकी ने जेब से सिगरेट की डिब्बी निकाली। “बारह साल के नाम! सब एक-एक कश।”
+    विदाई की दावत के बाद वे छह लोग गंगटोक के ऊपर वाले मोड़ तक टहल आए थे। नीचे बत्तियाँ जलने लगी थीं। तभी डिकी ने जेब से सिगरेट की डिब्बी निकाली। “बारह साल की दोस्ती के नाम! सब एक-एक कश।”
 
     पेमा को लगता था कि ऐसे मौके पर मना करना आसान होगा, क्योंकि उसका मन ही नहीं करेगा। पर मन कर रहा था। आँखें उस डिब्बी पर थीं, कान सबकी हँसी पर। भीतर कोई जल्दी-जल्दी कह रहा था, एक से क्या होता है, यह शाम फिर नहीं आएगी।
 
@@ -20,7 +20,7 @@ story:
 
     उतरते समय जिज्ञासा अब भी साथ चल रही थी, और गला भी भरा था। पीछे से नोरबू आ मिला। कुछ दूर चुप चलकर बोला, “मुझे भी नहीं लेना था। बस मुँह से निकला नहीं।”
   en: |-
-    After the farewell party, six of them walked up to the bend above Gangtok. The lights were coming on below. Then Diki took out a packet of cigarettes. “To twelve years! One puff each.”
+    After the farewell party, six of them walked up to the bend above Gangtok. The lights were coming on below. Then Diki took out a packet of cigarettes. “To twelve years together! One puff each.”
 
     Pema had always assumed that refusing would be easy, because she would not want to. But she did want to. Her eyes were on the packet and her ears on the laughter. Something inside was talking very fast. What harm is one? This evening will never come again.
 

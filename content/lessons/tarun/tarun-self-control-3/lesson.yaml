@@ -12,13 +12,13 @@ story:
 
     “विज्ञान का छात्र है,” दीदी बोली। “सिद्धांत जाँच ले।”
 
-    उसने हफ़्ते भर हिसाब रखा। कितनी देर देखा, और फ़ोन रखते समय और देखने की इच्छा दस में कितनी थी। बीस मिनट के बाद चार। एक घंटे के बाद सात। रविवार को उसने पूरी छूट ली, ताकि बात हमेशा के लिए निपट जाए। पाँच घंटे बाद आँखें जल रही थीं, एक भी वीडियो याद नहीं था, और इच्छा थी दस।
+    उसने हफ़्ते भर हिसाब रखा। कितनी देर देखा, और फ़ोन रखते समय और देखने की इच्छा दस में से कितनी थी। बीस मिनट के बाद चार। एक घंटे के बाद सात। रविवार को उसने पूरी छूट ली, ताकि बात हमेशा के लिए निपट जाए। पाँच घंटे बाद आँखें जल रही थीं, एक भी वीडियो याद नहीं था, और इच्छा थी दस।
 
     सोमवार को गुरुजी ने उसे दो मिनट सुना और संगत दूसरे शिष्य को दे दी।
 
-    घर लौटकर सबसे पहले हाथ फ़ोन पर ही गया, दुख भुलाने के लिए। उसने अपना काग़ज़ देखा। वह रेखा कहीं नीचे नहीं मुड़ती थी। उसने ऐप हटाया, जिसके साथ उसके अपने वीडियो देखने वाले दो हज़ार लोग भी छूट गए, और फ़ोन दीदी को थमा दिया। “अभ्यास के बाद देना।”
+    घर लौटकर सबसे पहले हाथ फ़ोन पर ही गया, दुख भुलाने के लिए। उसने अपना ग्राफ़ देखा। रेखा कहीं नीचे नहीं मुड़ती थी। उसने ऐप हटाया, जिसके साथ उसके अपने वीडियो देखने वाले दो हज़ार लोग भी छूट गए, और फ़ोन दीदी को थमा दिया। “अभ्यास के बाद देना।”
 
-    पहली तीन शामें काटे नहीं कटीं। कार्यक्रम उसने दर्शकों में बैठकर सुना, घुटने पर ताल देते हुए। उस रात काग़ज़ पर उसने लिखा, तीन।
+    पहली तीन शामें काटे नहीं कटीं। कार्यक्रम उसने दर्शकों में बैठकर सुना, घुटने पर ताल देते हुए। उस रात ग्राफ़ पर उसने लिखा, तीन।
   en: |-
     Aravind had a simple theory. Watch videos until you have had enough, then practise the mridangam in peace. The only trouble was that his first concert in Coimbatore was a month away, and he had not yet had enough.
 
@@ -87,7 +87,7 @@ verse:
     en: In the fourth book of the Vishnu Purana, King Yayati, made old by a curse, borrows the youth of his son Puru. After a thousand years of pleasure, his craving has only grown. He speaks these words, returns Puru’s youth, gives him the kingdom and leaves for the forest.
 reflection:
   hi: किस चीज़ के लिए तुम कहते हो, “बस थोड़ा और, फिर मन भर जाएगा”? आख़िरी बार वह सचमुच कब भरा था?
-  en: About what do you say, “A little more and I’ll be satisfied”? When did that last turn out to be true?
+  en: What makes you say, “A little more and I’ll be satisfied”? When did that last turn out to be true?
 practice:
   hi: आज मुझे स्क्रीन खोलने से पहले रुकने का समय तय करना है और उसी समय रुकना है।
   en: Today I will decide when to stop before I start scrolling, and stop at that time.
@@ -148,7 +148,7 @@ questions:
       en: A thousand years of borrowed youth left him unsatisfied. He speaks from experience.
   - key: q4
     prompt:
-      hi: हर कड़ी के बाद लगता है, “बस एक और।” रुकने का सबसे भरोसेमंद तरीका क्या है?
+      hi: धारावाहिक की हर कड़ी के बाद लगता है, “बस एक और।” रुकने का सबसे भरोसेमंद तरीका क्या है?
       en: After every episode you think, “Just one more.” What is the most reliable way to stop?
     options:
       - hi: पहले से सीमा तय करके ऑटोप्ले बंद करना

@@ -14,7 +14,7 @@ story:
 
     अगले दिन वह आधी छुट्टी में उधर गई। एक नल था और साठ बच्चे। घंटी बजी, तो छठी की एक लड़की खाली बोतल लिए लौट गई। “रोज़ का है, दीदी। घर जाकर पी लेती हूँ।”
 
-    प्रधानाचार्य ने बताया कि मरम्मत का पैसा अगले साल आएगा। “यह तो स्कूल का काम है,” निहाल बोला। “और पर्चियाँ तेरे सिवा किसने गिनी हैं?” उसकी पहली बात सही थी। दूसरी पर शहाना रात भर जागी।
+    प्रधानाचार्य ने बताया कि मरम्मत का पैसा अगले साल आएगा। “यह तो स्कूल का काम है,” बैंड का निहाल बोला। “और पर्चियाँ तेरे सिवा किसने गिनी हैं?” उसकी पहली बात सही थी। दूसरी पर शहाना रात भर जागी।
 
     सुबह उसने पूरी गिनती सूचना पट्ट पर लगा दी। परिषद में वोट बराबर रहे, और उसका निर्णायक वोट नलों को गया। बैंड ने उसे अपने ग्रुप से निकाल दिया।
 
@@ -26,7 +26,7 @@ story:
 
     She went over at break. There was one tap for sixty children. When the bell rang, a small girl turned back with an empty bottle. “It’s all right. I drink when I get home.”
 
-    The principal said that repair money would come next year. “It’s the school’s job,” said Nihal, the drummer. “Anyway, who has counted the slips except you?” His first point was fair. His second kept her awake.
+    The principal said that repair money would come next year. “It’s the school’s job,” said Nihal from the band. “Anyway, who has counted the slips except you?” His first point was fair. His second kept her awake.
 
     In the morning she pinned the full count on the noticeboard. The council split evenly, and her casting vote went to the taps. The band removed her from their group.
 

@@ -106,7 +106,7 @@ practice:
   hi: आज मुझे अपनी ज़रूरत से ज़्यादा रखी एक चीज़ किसी ऐसे को देनी है जिसके वह काम आए।
   en: Today I will give one thing I have in excess to someone who can use it.
 homeTask:
-  hi: परिवार से पूछकर घर की तीन अच्छी, पर बेकार पड़ी चीज़ें बाँटने के लिए निकालो।
+  hi: परिवार से पूछकर घर की तीन ऐसी अच्छी चीज़ें, जो काम नहीं आ रहीं, बाँटने के लिए निकालो।
   en: With your family’s agreement, set aside three good but unused things to give away.
 questions:
   - key: q1

@@ -110,7 +110,7 @@ reflection:
   hi: पिछली बार तुमने कोई सच कब सिर्फ़ इसलिए कहा था कि सामने वाले को चोट लगे? उसे हटा देते, तो कहने को क्या बचता?
   en: When did you last say something true only because it would hurt? Without it, what would have been left to say?
 practice:
-  hi: आज मुझे कोई भी नाराज़गी भरा संदेश भेजने से पहले दोबारा पढ़ना है और चुभाने वाली बात हटानी है।
+  hi: आज मुझे कोई भी नाराज़गी भरा संदेश भेजने से पहले दोबारा पढ़ना है और चुभने वाली बात हटानी है।
   en: Today I will reread any annoyed message before sending it, and remove whatever is there only to wound.
 homeTask:
   hi: घर की अपनी कोई एक शिकायत शांत स्वर में, बिना ताने के, तीन वाक्यों में कहो।
@@ -121,7 +121,7 @@ questions:
       hi: दोस्त ने आदित्य का राज़ खोल दिया। जवाब में आदित्य उसका सच्चा राज़ लिखकर मिटा देता है। मिटाने का सबसे ठोस कारण क्या है?
       en: A friend leaks Aditya’s secret. Aditya types a true secret of the friend’s, then deletes it. What is the best reason to delete it?
     options:
-      - hi: उस पर कोई यक़ीन नहीं करता
+      - hi: उस पर किसी को यक़ीन न होता
         en: Nobody would have believed it
       - hi: दोस्तों से शिकायत करना ही गलत है
         en: Friends should never complain

@@ -115,13 +115,13 @@ questions:
   - key: q2
     prompt:
       hi: “सुलभाः पुरुषा राजन् सततं प्रियवादिनः”, रामायण में यह कौन किससे कहता है?
-      en: In the Ramayana, who warns whom with “sulabhāḥ puruṣā rājan”, flatterers are easy to find, O king?
+      en: “Sulabhāḥ puruṣā rājan” says that flatterers are easy to find. In the Ramayana, who warns whom with these words?
     options:
       - hi: सुमंत्र दशरथ से
         en: Sumantra warns Dasharatha
       - hi: हनुमान सुग्रीव से
         en: Hanuman warns Sugriva
-      - hi: तारा वाली से
+      - hi: तारा बाली से
         en: Tara warns Vali
       - hi: मारीच रावण से
         en: Maricha warns Ravana

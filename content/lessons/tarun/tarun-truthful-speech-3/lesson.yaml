@@ -76,8 +76,8 @@ verse:
     en: Isha Upanishad 15
   edition: Kanva recension in 18 mantras (Advaita Sharada)
   context:
-    hi: ईशावास्य उपनिषद् शुक्ल यजुर्वेद का चालीसवाँ अध्याय है। उसकी अंतिम प्रार्थनाएँ इस मंत्र से शुरू होती हैं। पूषा सूर्य का नाम है, और परंपरा में सुनहरा पात्र सूर्य का चमकता मंडल माना गया है, जिसके पीछे परम सत्य है। उसे सांसारिक चमक-दमक से जोड़ना इस रूपक का विस्तार है।
-    en: The Isha Upanishad is the fortieth chapter of the White Yajurveda, and this mantra opens its closing prayers. Pushan is a name of the sun. Tradition reads the golden lid as the sun’s dazzling disc, behind which lies the highest truth. Applying it to worldly glitter is an extension of that image.
+    hi: ईशावास्य उपनिषद् शुक्ल यजुर्वेद की काण्व संहिता का चालीसवाँ अध्याय है। उपनिषद् की अंतिम प्रार्थनाएँ इस मंत्र से शुरू होती हैं। पूषा सूर्य का नाम है, और परंपरा में सुनहरा पात्र सूर्य का चमकता मंडल माना गया है, जिसके पीछे परम सत्य है। उसे सांसारिक चमक-दमक से जोड़ना इस रूपक का विस्तार है।
+    en: The Isha Upanishad is the fortieth chapter of the White Yajurveda in its Kanva recension, and this mantra opens its closing prayers. Pushan is a name of the sun. Tradition reads the golden lid as the sun’s dazzling disc, behind which lies the highest truth. Applying it to worldly glitter is an extension of that image.
 reflection:
   hi: किस फ़ायदे की चमक में तुम अपने से कहते हो, “किसी का क्या जाएगा?” सचमुच किसका जाता है?
   en: Which reward makes you tell yourself, “Who would lose anything?” Who actually would?
@@ -141,7 +141,7 @@ questions:
       en: “Apāvṛṇu” means uncover. The seeker wants what lies behind the gold.
   - key: q4
     prompt:
-      hi: एक कंपनी उस ऐप की तारीफ़ लिखने के पैसे देती है जो तुमने चलाया ही नहीं। सच्चा रास्ता क्या है?
+      hi: एक कंपनी उस ऐप की तारीफ़ लिखने के पैसे देना चाहती है जो तुमने चलाया ही नहीं। सच्चा रास्ता क्या है?
       en: A firm offers to pay you to praise an app you have never used. What is the truthful course?
     options:
       - hi: पाँच की जगह चार सितारे देना
@@ -149,7 +149,7 @@ questions:
       - hi: किसी और नाम से तारीफ़ लिखना
         en: Praising it under another name
       - hi: अनुभव के बिना समीक्षा न लिखना
-        en: Declining to review it unused
+        en: Declining to review it untried
       - hi: दूसरों की तारीफ़ अपने शब्दों में लिखना
         en: Rewording other people’s praise
     correctIndex: 2

@@ -3,20 +3,18 @@ import {
   Dhurrie,
   Figure,
   HeldBook,
-  Kitchen,
+  HomeRoom,
   Mudha,
-  Phone,
   Scene,
   VegetableBasket,
   cast,
   palette,
 } from '../../kit';
 
-export function PhoneInKitchenScene() {
+export function TimedReadingScene() {
   return (
     <Scene>
-      <Kitchen timeOfDay="evening" />
-      <Phone x={620} y={472} scale={0.8} />
+      <HomeRoom timeOfDay="evening" windowX={640} curtainColor={palette.peacock} />
       <Dhurrie x={420} y={836} scale={0.8} color={palette.peacock} />
       <Figure
         {...cast.fathima}

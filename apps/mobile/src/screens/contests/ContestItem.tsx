@@ -43,7 +43,7 @@ export function ContestItem({
       <Illustration name={illustration} size={isNarrow ? 44 : 60} />
       <View className="flex-1 gap-2">
         <View className="flex-row flex-wrap items-center gap-2">
-          <View className="grow basis-36 py-0.5">
+          <View className="grow basis-32 py-0.5">
             <StyledText role="heading" aria-level={2} variant="labelLarge">
               {title}
             </StyledText>

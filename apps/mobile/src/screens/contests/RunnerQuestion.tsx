@@ -17,6 +17,8 @@ import { ReadAloudButton } from '../shared/ReadAloudButton';
 import { QuestionTimer } from './QuestionTimer';
 
 const MIN_HEIGHT_FOR_LARGE_TIMER = 780;
+// Two rows of pictures must fit on a short phone: a child under a timer does not scroll.
+const PICTURE_GRID_HEIGHT_RATIO = 0.38;
 
 /** The current question of a running attempt. It shows no correctness. */
 export function RunnerQuestion({ attempt }: { attempt: ContestAttempt }): ReactElement {
@@ -28,7 +30,9 @@ export function RunnerQuestion({ attempt }: { attempt: ContestAttempt }): ReactE
   const questionIndex = answers.length;
   const question = questions[questionIndex];
   const promptTrack = localize(question, 'promptAudio');
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_LARGE_TIMER || promptTrack !== undefined;
+  const hasPictures = question.options.every(({ image }) => image);
+  const isShort = height / fontScale < MIN_HEIGHT_FOR_LARGE_TIMER;
+  const isCompact = isShort || hasPictures;
 
   const applyUpdate = (update: Parameters<typeof updateAttempt>[1]): Promise<unknown> =>
     runThunk(updateAttempt(attempt, update));
@@ -37,7 +41,7 @@ export function RunnerQuestion({ attempt }: { attempt: ContestAttempt }): ReactE
     <>
       {/* The timer stays in view while a long question scrolls. */}
       <View
-        className={`items-center px-gutter ${isCompact ? 'flex-row gap-3 py-2' : 'gap-3 pt-7'}`}
+        className={`items-center px-gutter ${isCompact ? 'flex-row gap-3 pb-1 pt-3' : 'gap-3 pt-7'}`}
       >
         <QuestionTimer
           deadlineMs={getQuestionDeadlineMs(attempt)}
@@ -61,12 +65,17 @@ export function RunnerQuestion({ attempt }: { attempt: ContestAttempt }): ReactE
         <StyledText
           role="heading"
           aria-level={2}
-          variant={isCompact && !promptTrack ? 'titleMedium' : 'headlineSmall'}
+          variant={isShort ? 'titleMedium' : 'headlineSmall'}
           className={isCompact ? '' : 'text-center'}
         >
           {localize(question, 'prompt')}
         </StyledText>
-        <View role="radiogroup" aria-label={localize(question, 'prompt')} className="-mb-3">
+        <View
+          role="radiogroup"
+          aria-label={localize(question, 'prompt')}
+          className="-mb-3 w-full self-center"
+          style={hasPictures && { maxWidth: height * PICTURE_GRID_HEIGHT_RATIO }}
+        >
           <QuestionOptions
             role="radio"
             options={question.options}

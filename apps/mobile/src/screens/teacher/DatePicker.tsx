@@ -36,7 +36,7 @@ export function DatePicker({
         accessibilityLabel={formatDate(date, language)}
         isDisabled={isDisabled}
         onPress={() => onChange(date)}
-        className={`min-w-[54px] items-center rounded-control border-2 px-1 py-1 ${isSelected ? 'border-primary bg-primaryContainer' : 'border-fillMuted bg-fillMuted'}`}
+        className={`min-w-[60px] items-center rounded-control border-2 px-1 py-1 ${isSelected ? 'border-primary bg-primaryContainer' : 'border-fillMuted bg-fillMuted'}`}
       >
         <StyledText
           variant="labelSmall"

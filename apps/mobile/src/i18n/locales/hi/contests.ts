@@ -63,7 +63,7 @@ export const contests: Translation<typeof english> = {
     label: 'शुरू होने में {{time}}',
   },
   join: {
-    title: 'साप्ताहिक प्रतियोगिता',
+    title: 'आपकी कक्षा',
     heading: 'कक्षा का कोड लिखिए',
     description: 'शिक्षक से मिले छह अक्षर या अंक।',
     field: 'कक्षा का कोड',

@@ -19,7 +19,7 @@ export const teacher: Translation<typeof english> = {
   code: {
     title: 'कक्षा का कोड',
     joinedCount: '{{memberCount}} जुड़े',
-    copy: 'कॉपी करें',
+    copy: 'कॉपी',
     copied: 'कोड कॉपी हो गया',
     invitation:
       'संकल्प ऐप में {{className}} से जुड़िए: प्रतियोगिता खोलिए, “जुड़ें” दबाइए और यह कोड लिखिए: {{code}}',

@@ -31,6 +31,8 @@ const apiServer = {
       'postgres://postgres@127.0.0.1:5432/sankalp_e2e?sslmode=disable',
     RESET_DATABASE: 'true',
     LOG_LEVEL: 'warn',
+    // The demo keeps a monthly contest open in every stage, so that no entry could be late.
+    DEMO_DATA: 'false',
   },
 };
 

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -12,24 +12,29 @@ import {
   StyledText,
   useSnackbar,
 } from '../../components';
+import { TABLES } from '../../database/tables';
 import type { HomeTaskWithStatus } from '../../domain/homeTasks';
 import { POINTS } from '../../domain/points';
 import type { Child } from '../../domain/types';
 import { formatWeekday, useLanguage, useLocalizedText } from '../../i18n';
 import { useAppSelector, useRunThunk } from '../../store/hooks';
 import { selectLessonSummary } from '../../store/selectors/content';
-import { selectPendingHomeTasks } from '../../store/selectors/progress';
+import { selectHomeTasks } from '../../store/selectors/progress';
 import { selectToday } from '../../store/selectors/session';
 import { confirmHomeTask } from '../../store/thunks/progress';
 import { NARROW_WINDOW_WIDTH } from '../../theme';
 import { LessonPicture } from '../learn/LessonPicture';
+import { CollapsingView } from './CollapsingView';
+
+const getTaskKey = TABLES.homeTasks.getKey;
 
 interface PendingTaskItemProps {
   task: HomeTaskWithStatus;
   childName: string;
+  onConfirm(): void;
 }
 
-function PendingTaskItem({ task, childName: name }: PendingTaskItemProps): ReactElement {
+function PendingTaskItem({ task, childName: name, onConfirm }: PendingTaskItemProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const localize = useLocalizedText();
@@ -39,12 +44,14 @@ function PendingTaskItem({ task, childName: name }: PendingTaskItemProps): React
   const today = useAppSelector(selectToday);
   const lesson = useAppSelector((state) => selectLessonSummary(state, task.lessonId));
   const count = task.remainingDays;
+  const isConfirmed = task.status === 'confirmed';
   const promiseText =
     task.createdAt === today.date
       ? t('parent.pending.promisedToday')
       : t('parent.pending.promisedOn', { day: formatWeekday(task.createdAt, language) });
 
   async function confirmTask(): Promise<void> {
+    onConfirm();
     const outcome = await runThunk(confirmHomeTask(task));
     if (!outcome.isOk || !outcome.result) return;
     showSnackbar(t('parent.pending.confirmed', { points: POINTS.homeTask, name }), 'success');
@@ -59,7 +66,9 @@ function PendingTaskItem({ task, childName: name }: PendingTaskItemProps): React
             {lesson ? localize(lesson, 'homeTask') : t('parent.unknownTask')}
           </StyledText>
           <StyledText variant="bodySmall" color="foregroundMuted">
-            {`${promiseText} · ${t('parent.pending.daysLeft', { count })}`}
+            {isConfirmed
+              ? promiseText
+              : `${promiseText} · ${t('parent.pending.daysLeft', { count })}`}
           </StyledText>
         </View>
       </View>
@@ -84,7 +93,11 @@ function PendingTaskItem({ task, childName: name }: PendingTaskItemProps): React
 
 export function PendingTasks({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
-  const tasks = useAppSelector((state) => selectPendingHomeTasks(state, child.id));
+  // A task that is confirmed here stays in the list until it has collapsed.
+  const [retainedKeys, setRetainedKeys] = useState<string[]>([]);
+  const tasks = useAppSelector((state) => selectHomeTasks(state, child.id)).filter(
+    (task) => task.status === 'pending' || retainedKeys.includes(getTaskKey(task)),
+  );
   const name = child.displayName;
   if (tasks.length === 0) {
     return (
@@ -106,9 +119,22 @@ export function PendingTasks({ child }: { child: Child }): ReactElement {
         className="-mb-2"
       />
       <ListGroup>
-        {tasks.map((task) => (
-          <PendingTaskItem key={task.lessonId} task={task} childName={name} />
-        ))}
+        {tasks.map((task) => {
+          const key = getTaskKey(task);
+          return (
+            <CollapsingView
+              key={key}
+              isCollapsing={task.status !== 'pending'}
+              onCollapsed={() => setRetainedKeys((keys) => keys.filter((other) => other !== key))}
+            >
+              <PendingTaskItem
+                task={task}
+                childName={name}
+                onConfirm={() => setRetainedKeys((keys) => [...keys, key])}
+              />
+            </CollapsingView>
+          );
+        })}
       </ListGroup>
     </View>
   );

@@ -77,8 +77,7 @@ export function BookletScreen({ navigation }: ScreenProps<'Booklet'>): ReactElem
         ) : (
           <ResourceLoader
             fetchResource={fetchBooklet(stage)}
-            offlineTitle={t('rewards.booklet.offlineTitle')}
-            errorTitle={t('rewards.booklet.errorTitle')}
+            failureTitle={t('rewards.booklet.notStored')}
           />
         )}
       </ScrollContent>

@@ -13,6 +13,17 @@ import { CollectibleCard, LockedCard } from './CollectibleCard';
 import { useCardRule } from './useCardRule';
 
 const COLLAPSED_CARD_COUNT = 6;
+const RARITY_RANKS = { common: 0, rare: 1, epic: 2 };
+
+/** Earned cards come first, newest first. Locked cards follow, the easiest first. */
+function compareAlbumCards(a: AlbumCard, b: AlbumCard): number {
+  const getEarnedTimeMs = ({ childCard }: AlbumCard): number =>
+    childCard ? Date.parse(childCard.earnedAt) : 0;
+  return (
+    getEarnedTimeMs(b) - getEarnedTimeMs(a) ||
+    RARITY_RANKS[a.card.rarity] - RARITY_RANKS[b.card.rarity]
+  );
+}
 
 interface AlbumTileProps extends AlbumCard {
   width: number;
@@ -46,7 +57,6 @@ function useTileWidth(): number {
   return Math.floor((width - 2 * spacing.gutter - (columnCount - 1) * spacing.grid) / columnCount);
 }
 
-/** The earned cards, newest first, and then the locked ones. */
 export function CardAlbum({ childId }: { childId: string }): ReactElement | null {
   const { t } = useTranslation();
   const album = useAppSelector((state) => selectAlbum(state, childId));
@@ -55,9 +65,7 @@ export function CardAlbum({ childId }: { childId: string }): ReactElement | null
   const [openCardId, setOpenCardId] = useState<string>();
   if (album.length === 0) return null;
 
-  const getEarnedTimeMs = ({ childCard }: AlbumCard): number =>
-    childCard ? Date.parse(childCard.earnedAt) : 0;
-  const sortedAlbum = [...album].sort((a, b) => getEarnedTimeMs(b) - getEarnedTimeMs(a));
+  const sortedAlbum = [...album].sort(compareAlbumCards);
   const earnedCount = album.filter(({ childCard }) => childCard).length;
   const openCard = album.find(({ card }) => card.id === openCardId);
   const total = album.length;

@@ -9,7 +9,6 @@ import {
   Panel,
   ScreenLayout,
   ScrollContent,
-  SkeletonBlock,
   StatusView,
   StyledText,
 } from '../../components';
@@ -25,8 +24,6 @@ import { refreshCertificates } from '../../store/thunks/certificates';
 import { ResourceLoader } from './ResourceLoader';
 import { useCertificate } from './useCertificate';
 
-const A4_LANDSCAPE_CLASS_NAME = 'aspect-[297/210] w-full';
-
 function CertificateView({ certificate }: { certificate: Certificate }): ReactElement {
   const { t } = useTranslation();
   const { fileStore } = useDependencies().services;
@@ -39,14 +36,11 @@ function CertificateView({ certificate }: { certificate: Certificate }): ReactEl
 
   if (!isStored) {
     return (
-      <ScrollContent className="justify-center">
+      <ScrollContent>
         <ResourceLoader
           fetchResource={refreshCertificates()}
-          offlineTitle={t('rewards.certificates.offlineTitle')}
-          errorTitle={t('rewards.certificates.errorTitle')}
-        >
-          <SkeletonBlock className={`${A4_LANDSCAPE_CLASS_NAME} rounded-panel`} />
-        </ResourceLoader>
+          failureTitle={t('rewards.certificates.notStored')}
+        />
       </ScrollContent>
     );
   }
@@ -59,7 +53,7 @@ function CertificateView({ certificate }: { certificate: Certificate }): ReactEl
             cacheKey={fileName}
             contentFit="contain"
             accessibilityLabel={t('rewards.certificates.image', { name, contest: contestName })}
-            className={A4_LANDSCAPE_CLASS_NAME}
+            className="aspect-[297/210] w-full"
           />
         </Panel>
         <StyledText role="heading" aria-level={2} variant="headlineSmall" className="text-center">

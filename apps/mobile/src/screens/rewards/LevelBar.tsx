@@ -40,6 +40,7 @@ function LevelMarker({ level, currentLevel }: LevelMarkerProps): ReactElement {
           color={isCurrent ? 'foreground' : 'foregroundMuted'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          className="px-0.5"
         >
           {text}
         </StyledText>

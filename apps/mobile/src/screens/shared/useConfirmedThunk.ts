@@ -4,6 +4,7 @@ import { getErrorCode, type ErrorCode } from '../../api/errors';
 import { useSnackbar } from '../../components';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppThunk } from '../../store/store';
+import { useOnBackground } from './useOnBackground';
 
 interface ConfirmedThunk {
   openDialog(): void;
@@ -25,6 +26,8 @@ export function useConfirmedThunk(thunk: AppThunk, successMessage?: string): Con
   const [isVisible, setIsVisible] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode>();
+  // Leaving the app locks the parent gate, which an open dialog would bypass.
+  useOnBackground(() => setIsVisible(false));
 
   async function runThunk(): Promise<void> {
     setIsBusy(true);

@@ -23,7 +23,7 @@ export const rewards = {
     level: { full: 'Reach {{points}} points to become {{level}}.' },
     streak: { full: 'Light your lamp {{dayCount}} days in a row.' },
     topic: {
-      short: 'All its home tasks',
+      short: 'All home tasks',
       full: 'Have a parent confirm every home task of {{topic}}.',
     },
     'first-task': { short: 'First home task', full: 'Have a parent confirm a home task.' },
@@ -38,7 +38,6 @@ export const rewards = {
     nextCard: 'Next card',
     seeAlbum: 'See my album',
   },
-  connectOnce: 'Connect once to get it. After that it works anywhere.',
   booklet: {
     title: 'Quiz booklet',
     open: 'Questions for {{stage}}',
@@ -48,8 +47,7 @@ export const rewards = {
     questionCount_other: '{{count}} questions',
     showAnswer: 'Show answer',
     hideAnswer: 'Hide answer',
-    offlineTitle: 'This booklet is not on the phone yet',
-    errorTitle: 'The booklet did not load',
+    notStored: 'This booklet is not on the phone yet',
     empty: 'No questions here yet',
   },
   certificates: {
@@ -57,13 +55,12 @@ export const rewards = {
     viewerTitle: 'Certificate',
     name: 'Yearly Grand Contest {{year}}',
     ranked: 'Rank {{rank}} in {{stage}}',
-    unranked: 'Finished in {{stage}}',
+    unranked: 'Completed · {{stage}}',
     share: 'Share the {{year}} certificate',
     image: 'Certificate of {{name}}: {{contest}}',
     emptyTitle: 'No certificate yet',
     emptyDescription: 'Everyone who finishes the yearly contest gets one.',
-    offlineTitle: 'This certificate is not on the phone yet',
-    errorTitle: 'The certificate did not load',
-    stored: 'Saved on this phone. Share it to print it or keep a copy.',
+    notStored: 'This certificate is not on the phone yet',
+    stored: 'Saved on this phone. Share it to print a copy.',
   },
 } as const;

@@ -36,7 +36,7 @@ export const learn: Translation<typeof english> = {
   },
   download: {
     status: {
-      none: 'डाउनलोड नहीं हुआ · {{size}}',
+      none: 'फ़ोन में नहीं · {{size}}',
       waiting: 'इंटरनेट का इंतज़ार है',
       downloading: 'डाउनलोड जारी · {{percent}}%',
       ready: 'फ़ोन में है',

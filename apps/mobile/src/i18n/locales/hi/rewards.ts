@@ -26,7 +26,7 @@ export const rewards: Translation<typeof english> = {
     level: { full: '{{points}} अंक पाकर {{level}} बनिए।' },
     streak: { full: 'लगातार {{dayCount}} दिन दीपक जलाइए।' },
     topic: {
-      short: 'इसके सारे काम',
+      short: 'घर के सारे काम',
       full: '“{{topic}}” के घर के हर काम की पुष्टि अभिभावक से कराइए।',
     },
     'first-task': { short: 'घर का पहला काम', full: 'घर के एक काम की पुष्टि अभिभावक से कराइए।' },
@@ -41,7 +41,6 @@ export const rewards: Translation<typeof english> = {
     nextCard: 'अगला कार्ड',
     seeAlbum: 'मेरा संग्रह देखें',
   },
-  connectOnce: 'एक बार इंटरनेट से जुड़िए। उसके बाद इंटरनेट की ज़रूरत नहीं।',
   booklet: {
     title: 'प्रश्न-पुस्तिका',
     open: '{{stage}} वर्ग के प्रश्न',
@@ -51,8 +50,7 @@ export const rewards: Translation<typeof english> = {
     questionCount_other: '{{count}} प्रश्न',
     showAnswer: 'उत्तर देखें',
     hideAnswer: 'उत्तर छिपाएँ',
-    offlineTitle: 'यह पुस्तिका अभी फ़ोन में नहीं है',
-    errorTitle: 'पुस्तिका लोड नहीं हुई',
+    notStored: 'यह पुस्तिका अभी फ़ोन में नहीं है',
     empty: 'यहाँ अभी कोई प्रश्न नहीं है',
   },
   certificates: {
@@ -65,8 +63,7 @@ export const rewards: Translation<typeof english> = {
     image: '{{name}} का प्रमाणपत्र: {{contest}}',
     emptyTitle: 'अभी कोई प्रमाणपत्र नहीं',
     emptyDescription: 'वार्षिक प्रतियोगिता पूरी करने पर सबको मिलता है।',
-    offlineTitle: 'यह प्रमाणपत्र अभी फ़ोन में नहीं है',
-    errorTitle: 'प्रमाणपत्र लोड नहीं हुआ',
+    notStored: 'यह प्रमाणपत्र अभी फ़ोन में नहीं है',
     stored: 'इस फ़ोन में सहेजा गया है। छापने या कॉपी रखने के लिए साझा कीजिए।',
   },
 };

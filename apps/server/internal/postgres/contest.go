@@ -7,11 +7,14 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"sankalp.org/server/internal/contest"
 	"sankalp.org/server/internal/model"
 	"sankalp.org/server/internal/postgres/db"
 )
+
+const minRankCountToAnalyze = 1_000
 
 var _ contest.Store = (*Store)(nil)
 
@@ -70,7 +73,8 @@ func (s *Store) ListDueContestIDs(ctx context.Context, endedBefore time.Time) ([
 }
 
 func (s *Store) CloseContest(ctx context.Context, contestID uuid.UUID, closedAt time.Time) error {
-	return s.runInTransaction(ctx, func(queries *db.Queries) error {
+	return pgx.BeginFunc(ctx, s.pool, func(transaction pgx.Tx) error {
+		queries := s.queries.WithTx(transaction)
 		if err := queries.LockContest(ctx, contestID); err != nil {
 			return err
 		}
@@ -78,7 +82,14 @@ func (s *Store) CloseContest(ctx context.Context, contestID uuid.UUID, closedAt 
 		if err != nil || rowCount == 0 {
 			return err
 		}
-		return queries.InsertFinalRanks(ctx, contestID)
+		rankCount, err := queries.InsertFinalRanks(ctx, contestID)
+		if err != nil || rankCount < minRankCountToAnalyze {
+			return err
+		}
+		// Plans cached while the table was small would scan all of it for each child who now reads
+		// a result, until autovacuum has analyzed it.
+		_, err = transaction.Exec(ctx, "ANALYZE final_ranks")
+		return err
 	})
 }
 

@@ -55,7 +55,8 @@ func (s *Store) InsertEntry(ctx context.Context, submission contest.Submission) 
 
 func (s *Store) insertEntries(ctx context.Context, submissions []contest.Submission) ([]*contest.Entry, error) {
 	var params db.InsertEntriesParams
-	for _, submission := range submissions {
+	for index, submission := range submissions {
+		params.BatchIndexes = append(params.BatchIndexes, index)
 		params.ChildIds = append(params.ChildIds, submission.ChildID)
 		params.ParentIds = append(params.ParentIds, submission.ParentID)
 		params.RoundIds = append(params.RoundIds, submission.RoundID)

@@ -29,7 +29,7 @@ SELECT FROM contests WHERE id = $1 FOR UPDATE;
 -- name: MarkContestClosed :execrows
 UPDATE contests SET closed_at = $2, is_summary_due = (class_id IS NOT NULL) WHERE id = $1 AND closed_at IS NULL;
 
--- name: InsertFinalRanks :exec
+-- name: InsertFinalRanks :execrows
 INSERT INTO final_ranks (contest_id, score, duration_ms, rank)
 SELECT DISTINCT contest_id, score, duration_ms, rank() OVER (ORDER BY score DESC, duration_ms)
 FROM entries WHERE entries.contest_id = $1;
@@ -59,7 +59,8 @@ WITH batch AS (
     ON CONFLICT (child_id, round_id) DO NOTHING
     RETURNING child_id, round_id
 )
-SELECT accepted.batch_index::integer FROM inserted JOIN accepted USING (child_id, round_id);
+SELECT batch_index::integer FROM accepted
+WHERE ((child_id, round_id) IN (SELECT inserted.child_id, inserted.round_id FROM inserted)) IS TRUE;
 
 -- name: GetAttempt :one
 SELECT * FROM attempts WHERE child_id = $1 AND round_id = $2;
@@ -68,7 +69,7 @@ SELECT * FROM attempts WHERE child_id = $1 AND round_id = $2;
 -- Each array has one element per submission, and `answers` holds array literals. The result names
 -- the submissions that were stored. Sorting by key keeps concurrent batches from deadlocking.
 WITH submissions AS (
-    SELECT generate_subscripts(@child_ids::uuid[], 1) - 1 AS batch_index,
+    SELECT unnest(@batch_indexes::integer[]) AS batch_index,
         unnest(@child_ids::uuid[]) AS child_id,
         unnest(@parent_ids::uuid[]) AS parent_id,
         unnest(@round_ids::uuid[]) AS round_id,
@@ -96,9 +97,11 @@ WITH submissions AS (
         CASE WHEN kind = 'yearly' THEN gen_random_uuid() END
     FROM accepted
     ON CONFLICT (child_id, round_id) DO NOTHING
-    RETURNING child_id, round_id, duration_ms
+    RETURNING child_id, round_id
 )
-SELECT accepted.batch_index::integer AS batch_index, inserted.duration_ms FROM inserted JOIN accepted USING (child_id, round_id);
+-- IS TRUE makes the planner hash the subquery. It would run a join as a quadratic nested loop.
+SELECT batch_index::integer AS batch_index, duration_ms::integer AS duration_ms FROM accepted
+WHERE ((child_id, round_id) IN (SELECT inserted.child_id, inserted.round_id FROM inserted)) IS TRUE;
 
 -- name: GetEntry :one
 SELECT e.contest_id, e.answers, e.score, e.duration_ms, e.submitted_at, r.rank

@@ -52,21 +52,24 @@ export async function pullContent(
   context: SyncContext,
   shouldCheckForUpdates: boolean,
 ): Promise<void> {
-  const { childStages, manifests, hasUnknownLesson } = await context.localData.runInTransaction(
-    async (tables) => ({
-      childStages: await listChildStages(tables),
-      manifests: await tables.manifests.list(),
-      hasUnknownLesson: await tables.homeTasks.hasReferenceMissingFrom(
-        'lessonId',
-        'lessonSummaries',
-      ),
-    }),
+  const { childStages, manifests } = await context.localData.runInTransaction(async (tables) => ({
+    childStages: await listChildStages(tables),
+    manifests: await tables.manifests.list(),
+  }));
+  const findManifest = (stage: Stage): StageManifest | undefined =>
+    manifests.find((manifest) => manifest.stage === stage);
+  const dueStages = STAGES.filter((stage) =>
+    findManifest(stage) ? shouldCheckForUpdates : childStages.includes(stage),
   );
-  for (const stage of STAGES) {
-    const manifest = manifests.find((candidate) => candidate.stage === stage);
-    // After a change of class, a new phone receives tasks whose lessons are in another stage.
-    const isNeeded = manifest ? shouldCheckForUpdates : childStages.includes(stage);
-    if (isNeeded || hasUnknownLesson) await pullStage(context, stage, manifest);
+  for (const stage of dueStages) await pullStage(context, stage, findManifest(stage));
+
+  // After a change of class, a new phone receives tasks whose lessons are in another stage.
+  for (const stage of STAGES.filter((candidate) => !dueStages.includes(candidate))) {
+    const hasUnknownLesson = await context.localData.runInTransaction((tables) =>
+      tables.homeTasks.hasReferenceMissingFrom('lessonId', 'lessonSummaries'),
+    );
+    if (!hasUnknownLesson) return;
+    await pullStage(context, stage, findManifest(stage));
   }
 }
 

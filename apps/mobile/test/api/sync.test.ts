@@ -50,6 +50,16 @@ test('a new phone receives the lessons of an earlier stage that a task refers to
   expect(lessonIds).toContain(reference.lessonId);
 });
 
+test('a new phone pulls no stage that the family does not use', async () => {
+  const { phone, reference } = await createFamilyPhone();
+  await createConfirmedTask(phone, reference);
+  await phone.dispatch(refreshData());
+
+  const newPhone = await createSignedInPhone(phone.subject);
+
+  expect(newPhone.select(selectRecords, 'manifests')).toMatchObject([{ stage: 'bal' }]);
+});
+
 test('a deleted child stays deleted when an older copy of the database syncs', async () => {
   const { phone, child, reference } = await createFamilyPhone();
   phone.services.connectivity.setConnection('none');

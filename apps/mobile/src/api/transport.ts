@@ -35,7 +35,7 @@ export class Transport {
     try {
       const request = new Request(url, { method, headers, body, signal: controller.signal });
       const response = await this.fetch(request);
-      const text = await response.text();
+      const text = await readText(response, controller.signal);
       this.onReachabilityChanged(true);
       return new Response(text || null, { status: response.status, headers: response.headers });
     } catch (cause) {
@@ -57,4 +57,14 @@ export class Transport {
     this.controllers.delete(controller);
     controller.abort();
   }
+}
+
+/** On Android, text() of Expo's fetch never settles if the body fails or the request is aborted. */
+function readText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectRead = (): void => reject(new Error('request was aborted before its body arrived'));
+    if (signal.aborted) rejectRead();
+    signal.addEventListener('abort', rejectRead);
+    response.text().then(resolve, reject);
+  });
 }

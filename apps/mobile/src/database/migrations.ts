@@ -39,6 +39,8 @@ const MIGRATIONS: string[][] = [
 export async function migrateDatabase(database: Database): Promise<void> {
   // Without secure_delete, the text of a deleted profile stays in the free pages of the file.
   await database.execute('PRAGMA secure_delete = ON');
+  // Large statements and sorts spill to a temporary file, for which older Android has no directory.
+  await database.execute('PRAGMA temp_store = MEMORY');
   await database.runInTransaction(async (transaction) => {
     const [{ user_version: version }] = await transaction.execute<{ user_version: number }>(
       'PRAGMA user_version',

@@ -60,6 +60,8 @@ export class DownloadQueue {
   async downloadLessons(lessonIds: string[], { isUrgent = false } = {}): Promise<void> {
     await this.context.localData.runInTransaction(async (tables) => {
       for (const lessonId of lessonIds) {
+        // A running download may already have stored its result, and would not store it again.
+        if (this.lessonJobs.has(lessonId) && !this.updatingLessonIds.has(lessonId)) continue;
         await updateDownload(tables, lessonId, { state: 'downloading', failure: undefined });
       }
     });

@@ -226,3 +226,14 @@ test('a request times out after 15 s, and its change stays queued', async () => 
   expect(phone.select(selectIsOffline)).toBe(true);
   expect(phone.select(selectUnsentCount)).toBe(1);
 });
+
+test('a lesson that is requested again just as its download ends stays ready', async () => {
+  const phone = await startDownloadPhone();
+  await phone.dispatch(downloadLessons(['lesson-1']));
+  await waitForState(phone, (state) => selectDownload(state, 'lesson-1').state === 'ready');
+
+  await phone.dispatch(downloadLessons(['lesson-1']));
+  await advanceSeconds(1);
+
+  expect(getDownload(phone).state).toBe('ready');
+});

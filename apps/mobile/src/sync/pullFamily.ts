@@ -1,6 +1,7 @@
 import type { Repositories } from '../database/localData';
 import { joinKey, TABLES, type RecordTypes } from '../database/tables';
 import type { OutboxRow } from '../domain/localRecords';
+import { correctFutureDates } from './futureDates';
 import { getRepository, removeChild, type SyncedTableName } from './outbox';
 import type { SyncContext } from './syncContext';
 
@@ -52,6 +53,7 @@ export async function pullFamily({ api, localData, clock }: SyncContext): Promis
     await storeServerRecords(tables, queuedRows, 'lampDates', filterLive(family.lampDates));
     await storeServerRecords(tables, queuedRows, 'childCards', filterLive(family.cards));
     await tables.contestEntries.putAll(filterLive(family.contestEntries));
+    await correctFutureDates(tables, family.serverTime, clock.getUtcOffsetMinutes());
     await tables.syncState.put({ serverOffsetMs, progressCursor: family.cursor, homeTaskCursor });
   });
 }

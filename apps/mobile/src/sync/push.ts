@@ -5,6 +5,7 @@ import { joinKey, TABLES, type RecordTypes } from '../database/tables';
 import type { OutboxKind, OutboxRow } from '../domain/localRecords';
 import type { ContestEntry, Problem, ProblemCode } from '../domain/types';
 import type { Backoff } from './backoff';
+import { isDatedRow } from './futureDates';
 import { getRepository, removeChild, type SyncedTableName } from './outbox';
 import { RECORD_SENDERS } from './recordSenders';
 import type { SyncContext } from './syncContext';
@@ -84,7 +85,9 @@ export class OutboxSender {
       await localData.runInTransaction((tables) => applyReply(tables, row, reply));
     } catch (error) {
       const refusal = getRefusal(error);
-      if (!refusal) {
+      // The next pull moves such a record to the server's today.
+      const isDateAhead = refusal?.code === 'date_not_begun' && isDatedRow(row);
+      if (!refusal || isDateAhead) {
         const maxDelayMs = row.kind === 'contestAttempts' ? ENTRY_RETRY_DELAY_MS : undefined;
         this.backoff.recordFailure(getRowKey(row), error, maxDelayMs);
         if (error instanceof NetworkError) throw error;
@@ -136,6 +139,8 @@ async function applyRefusal(
 
   await tables.outbox.remove(getRowKey(row));
   if (row.kind === 'account' || row.kind === 'childDeletion') return;
+  // A removed card would be awarded and refused again without end.
+  if (row.kind === 'childCards') return;
   if (row.kind === 'contestAttempts') {
     const attempt = await tables.contestAttempts.get(row.recordKey);
     if (!attempt) return;

@@ -8,6 +8,7 @@ import { OutboxSender } from './push';
 import type { SyncContext } from './syncContext';
 
 const PULL_KEY = 'pull';
+export const FAMILY_PULL_INTERVAL_MS = 60_000;
 
 export interface CycleResult {
   errorCode: ErrorCode | null;
@@ -29,6 +30,7 @@ export class SyncLoop {
   private runningCycles: Promise<void> | null = null;
   private isCycleRequested = false;
   private shouldCheckForUpdates = false;
+  private familyPulledAtMs = -Infinity;
   private pullErrorCode: ErrorCode | null = null;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
@@ -91,7 +93,7 @@ export class SyncLoop {
     try {
       hasUnsentRows = (await this.sender.sendDueRows(signal)) > 0;
       if (this.backoff.isDue(PULL_KEY)) {
-        await this.pull(signal);
+        await this.pull(signal, hasUnsentRows);
         this.backoff.recordSuccess(PULL_KEY);
         this.pullErrorCode = null;
       }
@@ -102,10 +104,16 @@ export class SyncLoop {
     return { errorCode: this.pullErrorCode, hasUnsentRows };
   }
 
-  private async pull(signal: AbortSignal): Promise<void> {
+  private async pull(signal: AbortSignal, hasUnsentRows: boolean): Promise<void> {
     const account = await this.context.localData.runInTransaction((tables) => tables.account.get());
     if (signal.aborted || account?.role !== 'parent') return;
-    await pullFamily(this.context);
+    // The reply to a change already carries the merged record, so not every tap needs a pull.
+    const timeMs = this.deviceClock.getTimeMs();
+    const isFamilyStale = Math.abs(timeMs - this.familyPulledAtMs) >= FAMILY_PULL_INTERVAL_MS;
+    if (isFamilyStale || hasUnsentRows || this.shouldCheckForUpdates) {
+      await pullFamily(this.context);
+      this.familyPulledAtMs = timeMs;
+    }
     if (signal.aborted) return;
     await pullContent(this.context, this.shouldCheckForUpdates);
     // A refresh requested during this cycle still gets its own check.

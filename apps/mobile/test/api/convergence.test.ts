@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MS_PER_DAY } from '../../src/domain/dates';
+import { MS_PER_DAY, toLocalDate } from '../../src/domain/dates';
 import { parentGateOpened } from '../../src/store/profileSlice';
 import { selectChild, selectChildren } from '../../src/store/selectors/children';
 import { selectStageLessons } from '../../src/store/selectors/content';
@@ -27,6 +27,7 @@ import {
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 25);
 const SEED = Number(process.env.SYNC_SEED ?? 20270111);
 const MAX_CHILD_COUNT = 4;
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 const CLOCK_ERRORS_DAYS = [-9, -3, 0, 3, 30];
 
 const FAULTS = {
@@ -59,9 +60,10 @@ const CHILD_ACTIONS = {
     const [task] = phone.select(selectPendingHomeTasks, reference.childId);
     phone.dispatch(parentGateOpened());
     if (!task || !(await phone.dispatch(confirmHomeTask(task)))) return;
-    // The server refuses a date that has not begun anywhere.
-    const hasDateBegun = Date.parse(task.createdAt) < Date.now() + MS_PER_DAY;
-    if (hasDateBegun) earned.set(`task/${task.lessonId}/${task.createdAt}`, 10);
+    // A task whose date has not begun anywhere becomes the task of today.
+    const hasDateBegun = task.createdAt <= toLocalDate(Date.now(), MAX_UTC_OFFSET_MINUTES);
+    const today = toLocalDate(Date.now(), phone.services.clock.getUtcOffsetMinutes());
+    earned.set(`task/${task.lessonId}/${hasDateBegun ? task.createdAt : today}`, 10);
   },
   resolve: ({ phone, reference }) => phone.dispatch(createHomeTask(reference)),
   page: ({ phone, reference, value }) =>

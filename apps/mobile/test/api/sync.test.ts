@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MS_PER_DAY } from '../../src/domain/dates';
 import { selectLamp, selectLessonProgress, selectPoints } from '../../src/store/selectors/progress';
 import { selectRecords } from '../../src/store/selectors/records';
 import {
@@ -9,6 +10,7 @@ import {
 import { addChild, deleteChild, updateChild } from '../../src/store/thunks/children';
 import { completeLesson, saveSayItScore, saveStepReached } from '../../src/store/thunks/progress';
 import { refreshData } from '../../src/store/thunks/session';
+import { FAMILY_PULL_INTERVAL_MS } from '../../src/sync/syncLoop';
 import { createTestDatabase } from '../fakes';
 import { waitForState } from '../support/startPhone';
 import {
@@ -226,4 +228,61 @@ test('the daily contests of seven dates are stored for offline play', async () =
   const { phone } = await createFamilyPhone();
 
   expect(phone.select(selectRecords, 'dailyContests')).toHaveLength(7);
+});
+
+async function confirmTaskWithClockAhead(phone, reference) {
+  phone.services.connectivity.setConnection('none');
+  phone.services.clock.advanceTime(5 * MS_PER_DAY);
+  await createConfirmedTask(phone, reference);
+  phone.services.connectivity.setConnection('cellular');
+  // The first cycle corrects the dates, and the second sends them.
+  await phone.dispatch(refreshData());
+  await phone.dispatch(refreshData());
+}
+
+test('a task confirmed with the clock days ahead keeps its points and lights the lamp', async () => {
+  const { phone, child, reference } = await createFamilyPhone();
+
+  await confirmTaskWithClockAhead(phone, reference);
+
+  const newPhone = await createSignedInPhone(phone.subject);
+  expect(newPhone.select(selectPoints, child.id)).toBe(10);
+  expect(newPhone.select(selectLamp, child.id).isLitToday).toBe(true);
+});
+
+test('setting the clock ahead earns no second task for a lesson today', async () => {
+  const { phone, child, reference } = await createFamilyPhone();
+  await createConfirmedTask(phone, reference);
+  await phone.dispatch(refreshData());
+
+  await confirmTaskWithClockAhead(phone, reference);
+
+  expect(phone.select(selectPoints, child.id)).toBe(10);
+});
+
+test('a refused card is sent once', async () => {
+  const { phone, reference } = await createFamilyPhone();
+  const handler = interceptRoute(phone, /^PUT .*\/cards\//, fetch);
+  handler.mockImplementationOnce(() => buildProblemResponse(404, 'not_found'));
+
+  await phone.dispatch(completeLesson(reference, 100));
+  await phone.dispatch(refreshData());
+  await phone.dispatch(refreshData());
+
+  const urls = handler.mock.calls.map(([request]) => request.url);
+  expect(urls.filter((url) => url === urls[0])).toHaveLength(1);
+});
+
+test.each([
+  [0, 0],
+  [FAMILY_PULL_INTERVAL_MS, 1],
+])('a change %i ms after a pull causes %i pulls', async (delayMs, expectedCount) => {
+  const { phone, reference } = await createFamilyPhone();
+  const handler = interceptRoute(phone, /^GET \/progress/, fetch);
+  phone.services.clock.advanceTime(delayMs);
+
+  await phone.dispatch(saveStepReached(reference, 2));
+  await phone.dependencies.syncLoop.requestCycle();
+
+  expect(handler).toHaveBeenCalledTimes(expectedCount);
 });

@@ -1,5 +1,6 @@
 import { StackActions, type NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { SheetsHiddenContext } from '../components';
 import type { RootStackParams } from '../routes';
 import { ParentGate } from '../screens/onboarding/ParentGate';
 import { ParentGateContext, type RunBehindGate } from '../screens/shared/useParentGate';
@@ -63,12 +64,11 @@ export function ParentGateProvider({
     if (screenCount > 0) navigationRef.dispatch(StackActions.pop(screenCount));
   }
 
+  const isGateVisible = isGateNeeded && (isInParentArea || pendingAction !== null);
   return (
     <ParentGateContext value={runBehindGate}>
-      {children}
-      {isGateNeeded && (isInParentArea || pendingAction !== null) && (
-        <ParentGate onPass={handlePass} onClose={handleClose} />
-      )}
+      <SheetsHiddenContext value={isGateVisible}>{children}</SheetsHiddenContext>
+      {isGateVisible && <ParentGate onPass={handlePass} onClose={handleClose} />}
     </ParentGateContext>
   );
 }

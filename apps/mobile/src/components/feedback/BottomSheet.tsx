@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,6 +15,9 @@ const DRAG_START_DISTANCE = 8;
 const DRAG_CLOSE_DISTANCE = 96;
 const MIN_TOP_GAP = 24;
 const MIN_BOTTOM_PADDING = 16;
+
+/** True hides every sheet below it, because iOS presents no second modal beside an open one. */
+export const SheetsHiddenContext = createContext(false);
 
 export interface BottomSheetProps {
   isVisible: boolean;
@@ -103,7 +106,8 @@ function SheetPanel({
 export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps) {
   const scheme = useThemeScheme();
   const insets = useSafeAreaInsets();
-  if (!isVisible) return null;
+  const areSheetsHidden = useContext(SheetsHiddenContext);
+  if (!isVisible || areSheetsHidden) return null;
 
   return (
     <Modal

@@ -84,13 +84,13 @@ export function ChildFormScreen({ route, navigation }: ScreenProps<'ChildForm'>)
       {child && (
         <DeleteChildDialog
           child={child}
-          isVisible={phase === 'deleting' && isGateOpen}
+          isVisible={phase === 'deleting'}
           onConfirm={() => saveChange(deleteChild(child.id))}
           onCancel={() => setPhase('editing')}
         />
       )}
       <ConfirmationDialog
-        isVisible={leaveAction !== null && isGateOpen}
+        isVisible={leaveAction !== null}
         isDestructive
         title={t('onboarding.discard.title')}
         description={t('onboarding.discard.description')}

@@ -103,3 +103,14 @@ test('going back from a changed form asks first', async () => {
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
+
+test('leaving the app replaces an open dialog of a parent screen with the gate', async () => {
+  const { user, services } = await openAddChild();
+  await user.type(screen.getByLabelText('Name'), 'K');
+  await user.press(getButton('Back'));
+
+  act(() => services.lifecycle.setForeground(false));
+
+  expect(screen.getByText('For parents only')).toBeOnTheScreen();
+  expect(screen.queryByText('Leave without saving?', { includeHiddenElements: true })).toBeNull();
+});

@@ -3,7 +3,7 @@ import { getErrorCode, type ErrorCode } from '../../api/errors';
 import type { ContestSchedule } from '../../domain/localRecords';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectContestSchedule } from '../../store/selectors/contests';
-import { selectSyncErrorCode } from '../../store/selectors/session';
+import { selectSyncErrorCode, selectToday } from '../../store/selectors/session';
 import type { AppThunk } from '../../store/store';
 import { refreshContestSchedule } from '../../store/thunks/contests';
 import { refreshData } from '../../store/thunks/session';
@@ -25,6 +25,7 @@ export function useContestSchedule(): ScheduleState {
   const child = useActiveChild();
   const schedule = useAppSelector((state) => selectContestSchedule(state, child.id));
   const syncErrorCode = useAppSelector(selectSyncErrorCode);
+  const today = useAppSelector(selectToday).date;
   const isConnected = useAppSelector((state) => state.status.connection.isConnected);
   const [requestErrorCode, setRequestErrorCode] = useState<ErrorCode>();
   const contests = schedule?.contests ?? [];
@@ -42,7 +43,7 @@ export function useContestSchedule(): ScheduleState {
   const isOutdated = contests.some(
     ({ state, endsAt }) => state !== 'closed' && Date.parse(endsAt) <= timeMs,
   );
-  useRefreshOnFocus(refreshSchedule, [child.stage, isOutdated, syncErrorCode].join());
+  useRefreshOnFocus(refreshSchedule, [child.stage, today, isOutdated, syncErrorCode].join());
 
   return {
     schedule,

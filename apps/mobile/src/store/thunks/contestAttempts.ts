@@ -24,8 +24,8 @@ export function startDailyAttempt(childId: string, contest: DailyContest): AppTh
         if (findDailyParticipation(participations, contest.date)) return false;
 
         for (const attempt of attempts) {
-          const isSettled = attempt.state === 'accepted' || attempt.state === 'refused';
-          if (attempt.kind === 'daily' && isSettled) {
+          const hasReply = attempt.state === 'accepted' || attempt.state === 'refused';
+          if (attempt.kind === 'daily' && hasReply) {
             await tables.contestAttempts.remove(getAttemptKey(attempt));
           }
         }
@@ -69,7 +69,7 @@ export function updateAttempt(
       else await tables.contestAttempts.put(updated);
       return updated.state === 'submitted';
     });
-    if (isSubmitted) syncLoop.refresh();
+    if (isSubmitted) syncLoop.requestCycle();
   };
 }
 

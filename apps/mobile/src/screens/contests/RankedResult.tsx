@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type ViewToken } from 'react-native';
+import { FlatList, useWindowDimensions, View, type ViewToken } from 'react-native';
 import {
   Divider,
   Illustration,
@@ -58,6 +58,7 @@ export function RankedResult({ participation, entry }: RankedResultProps): React
   const { t } = useTranslation();
   const child = useActiveChild();
   const { standings, isLive, errorCode, retry } = useLiveStandings(entry, useIsFocused());
+  const { height } = useWindowDimensions();
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const trackVisibleRows = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) =>
@@ -114,6 +115,8 @@ export function RankedResult({ participation, entry }: RankedResultProps): React
       pinnedRow={pinnedRow}
     >
       <FlatList
+        // A list reports its visible rows on scroll, but not when the window is resized.
+        key={height}
         data={rows.slice(PODIUM_SIZE)}
         keyExtractor={({ entrantId }) => entrantId}
         renderItem={({ item }) => <StandingItem {...item} />}

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from './dates';
+import { addDays, MS_PER_DAY, MS_PER_MINUTE } from './dates';
 import type { ContestAttempt } from './localRecords';
 import type { Contest, ContestEntry, ContestKind, LocalDate } from './types';
 
@@ -51,12 +51,16 @@ export function listParticipations(
   ];
 }
 
-/** A later date counts too: moving the phone west must not offer a second attempt. */
+/** Tomorrow counts too: moving the phone west must not offer a second attempt. */
 export function findDailyParticipation(
   participations: Participation[],
   today: LocalDate,
 ): Participation | undefined {
-  return participations.find(({ kind, date }) => kind === 'daily' && date >= today);
+  const tomorrow = addDays(today, 1);
+  return participations.find(
+    ({ kind, date, status }) =>
+      kind === 'daily' && (date === today || (date === tomorrow && status !== 'notCounted')),
+  );
 }
 
 /** The national contests of one kind and date are one round, whatever their stage. */

@@ -1,4 +1,4 @@
-import { normalizeClassCode } from '../../../src/domain/classCode';
+import { findDailyParticipation, normalizeClassCode } from '../../../src/domain/classCode';
 import { listSchedulableDates } from '../../../src/domain/classroom';
 import { getContestSeries, listParticipations, splitCountdown } from '../../../src/domain/contests';
 import { buildContestEntry } from '../../support/builders';
@@ -80,3 +80,17 @@ test('contests can be scheduled from today in India to 60 days ahead', () => {
 
   expect([dates[0], dates.at(-1)]).toEqual(['2027-01-11', '2027-03-12']);
 });
+
+test.each([
+  ['2027-01-11', 'counted', true],
+  ['2027-01-12', 'waiting', true],
+  ['2027-01-12', 'notCounted', false],
+  ['2027-01-16', 'waiting', false],
+])(
+  'on 11 January, a daily contest of %s that is %s uses the attempt: %p',
+  (date, status, isUsed) => {
+    const participation = findDailyParticipation([{ kind: 'daily', date, status }], '2027-01-11');
+
+    expect(participation !== undefined).toBe(isUsed);
+  },
+);

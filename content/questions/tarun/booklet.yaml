@@ -23,13 +23,13 @@
     en: The Rigveda says to sift your words; Maricha values unwelcome truth. Who follows both?
   options:
     - hi: जो ज़रूरी आलोचना बिना अपमान के करे
-      en: One who gives needed criticism without insult
+      en: One who criticises honestly, without insult
     - hi: जो मन में आई हर बात कह डाले
       en: One who says whatever comes to mind
     - hi: जो हमेशा सिर्फ़ अच्छी लगने वाली बात ही कहे
       en: One who says only what will please
     - hi: जो आलोचना पीठ पीछे ही करे
-      en: One who criticises only in secret
+      en: One who criticises only behind people’s backs
   correctIndex: 0
   explanation:
     hi: छानने से कड़वाहट हटती है, ज़रूरी सच नहीं।

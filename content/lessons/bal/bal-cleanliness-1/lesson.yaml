@@ -61,21 +61,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: यामी की स्कूल की गाड़ी बार-बार क्यों छूटती थी?
-      en: Why did Yami keep missing the school van?
+      hi: देर रात तक कार्टून देखने वाली यामी घड़ी बजने पर भी नहीं उठती और गाड़ी छूट जाती है। असली कारण क्या है?
+      en: After late-night cartoons, Yami sleeps through her alarm and misses the van. What is the real cause?
     options:
-      - hi: उसकी घड़ी बजती ही नहीं थी
-        en: Her alarm clock never rang
-      - hi: वह देर तक कार्टून देखती थी
-        en: She watched cartoons late
-      - hi: गाड़ी समय से पहले आ जाती थी
-        en: The van came too early
-      - hi: वह पहाड़ियाँ देखती रहती थी
-        en: She stood watching the hills
+      - hi: उसकी घड़ी बजती ही नहीं है
+        en: Her alarm clock never rings
+      - hi: उसकी नींद पूरी नहीं होती
+        en: She gets too little sleep
+      - hi: गाड़ी समय से पहले आ जाती है
+        en: The van comes too early
+      - hi: उसका स्कूल बहुत दूर है
+        en: Her school is too far away
     correctIndex: 1
     explanation:
-      hi: देर से सोने के कारण उसकी नींद पूरी नहीं होती थी।
-      en: Late nights meant that she had not slept enough by morning.
+      hi: देर से सोने पर सुबह तक नींद पूरी नहीं होती।
+      en: Late nights mean that she has not slept enough by morning.
   - key: q2
     prompt:
       hi: “ब्राह्म मुहूर्त” दिन का कौन-सा समय है?

@@ -55,17 +55,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: रयान की टीचर ने पानी की फुहार से क्या समझाया?
-      en: What did Rayan’s teacher show with a spray of water?
+      hi: टीचर ने पानी की फुहार छोड़ी, तो दूर रखा अखबार भीग गया। इससे छींक के बारे में क्या समझ आता है?
+      en: A teacher sprays water, and drops land on a distant newspaper. What does this show about a sneeze?
     options:
-      - hi: बारिश से ज़ुकाम होता है
-        en: Rain is what causes colds
-      - hi: छींक दूर तक फैलती है
-        en: A sneeze spreads far
-      - hi: कागज़ पानी सोखता है
-        en: Paper soaks up water
-      - hi: फ़र्श रोज़ धोना चाहिए
-        en: Floors need daily washing
+      - hi: वह बारिश से ही आती है
+        en: It is always caused by rain
+      - hi: उसकी बूँदें दूर जाती हैं
+        en: Its droplets spread far
+      - hi: उसकी बूँदें नाक के पास रहती हैं
+        en: Its droplets stay by the nose
+      - hi: उससे हवा साफ़ होती है
+        en: It makes the air cleaner
     correctIndex: 1
     explanation:
       hi: फुहार की तरह छींक की बूँदें भी दूसरों तक पहुँचती हैं।

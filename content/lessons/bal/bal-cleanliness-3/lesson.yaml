@@ -61,17 +61,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: खो-खो में तेज़ दौड़ने वाली तन्वी जल्दी क्यों थक गई?
-      en: Why did Tanvi, a quick kho-kho player, tire so soon?
+      hi: तन्वी ने नाश्ता नहीं किया और दोपहर में बस भुजिया खाई। वह खो-खो में जल्दी क्यों थक गई?
+      en: Tanvi skipped breakfast and had only bhujia for lunch. Why did she tire so soon at kho-kho?
     options:
-      - hi: रात भर जागती रही थी
-        en: She had stayed up all night
-      - hi: भोजन की जगह बस भुजिया खाई थी
-        en: She ate only bhujia, and no meals
+      - hi: वह खेल के नियम भूल गई थी
+        en: She had forgotten the rules
+      - hi: सही भोजन नहीं मिला था
+        en: Her body lacked proper food
       - hi: बहुत ज़्यादा रोटियाँ खाई थीं
         en: She had eaten too many rotis
-      - hi: कई दिन से खेली नहीं थी
-        en: She had not played for days
+      - hi: उसे और भुजिया खानी चाहिए थी
+        en: She needed even more bhujia
     correctIndex: 1
     explanation:
       hi: नाश्ता और भोजन छोड़ने से शरीर को दौड़ने की ताकत नहीं मिली।

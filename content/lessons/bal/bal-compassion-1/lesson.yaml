@@ -58,21 +58,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: अंडे लेकर भागती चींटियों को देखकर सुकरा को क्या याद आया?
-      en: What did Sukra remember when he saw ants fleeing with their eggs?
+      hi: सुकरा के घर में कभी बाढ़ का पानी घुसा था। वह दोस्त को चींटियों के घर में पानी डालने से क्यों रोकता है?
+      en: Sukra’s own home was once flooded. Why does he stop a friend from flooding an anthill?
     options:
-      - hi: पैर में चींटी का काटना
-        en: An ant biting his foot
-      - hi: अपने घर में घुसा पानी
-        en: Water entering his home
-      - hi: विज्ञान की किताब का पाठ
-        en: A lesson in his science book
-      - hi: खेत में माँ की डाँट
-        en: Being scolded in the field
+      - hi: उसे बाल्टी अपने लिए चाहिए
+        en: He wants the bucket for himself
+      - hi: वह चींटियों का दुख समझता है
+        en: He knows how the ants feel
+      - hi: वह चींटियों को डिब्बे में पालना चाहता है
+        en: He wants to keep them in a box
+      - hi: वह खुद पानी डालना चाहता है
+        en: He wants to pour it himself
     correctIndex: 1
     explanation:
-      hi: वह भी किताबें लेकर ऐसे ही भागा था, इसलिए उसने चींटियों का डर समझा।
-      en: He had run the same way with his books, so he understood their trouble.
+      hi: बाढ़ में उसे भी घर छोड़कर भागना पड़ा था, इसलिए उसने चींटियों का डर समझा।
+      en: He too had fled from the water, so he understood their trouble.
   - key: q2
     prompt:
       hi: “आत्मवत् सततं पश्येत्” के अनुसार छोटे जीवों को कैसे देखना चाहिए?

@@ -68,21 +68,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: जिग्नेश का खाना गिरा और सब हँसे। उसके आँसू देखकर हेतल ने क्या किया?
-      en: Jignesh spilled his lunch and everyone laughed. What did Hetal do on seeing his tears?
+      hi: जिग्नेश का खाना गिर गया और वह भूखा है। हेतल के पास तीन थेपले हैं। सबसे अच्छी मदद क्या होगी?
+      en: Jignesh has spilled his lunch and is hungry. Hetal has three theplas. What would help him most?
     options:
-      - hi: हँसने वालों को डाँटा
-        en: Scolded those who laughed
-      - hi: उसके लिए पोहा खरीदा
-        en: Bought him some more poha
-      - hi: अपने आधे थेपले दे दिए
-        en: Gave him half her theplas
-      - hi: शिक्षिका को बुला लाई
-        en: Went to fetch the teacher
+      - hi: हँसने वालों को डाँटना
+        en: Scolding those who laughed
+      - hi: उसे सँभलकर चलने की सीख देना
+        en: Telling him to be more careful
+      - hi: उसके साथ थेपले बाँटना
+        en: Sharing her theplas with him
+      - hi: उससे छिपकर खाना खा लेना
+        en: Eating where he cannot see
     correctIndex: 2
     explanation:
-      hi: खुद भूखी होकर भी उसने अपना खाना बराबर बाँटा।
-      en: Hungry as she was, she shared her lunch equally.
+      hi: भूखे साथी को सीख की नहीं, खाने की ज़रूरत है। बाँटकर खाना परोपकार है।
+      en: A hungry classmate needs food more than advice. Sharing it is a good deed.
   - key: q2
     prompt:
       hi: '“अष्टादशपुराणेषु”: व्यास जी के पुराण कितने हैं?'

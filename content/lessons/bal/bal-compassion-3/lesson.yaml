@@ -80,17 +80,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: बस में फ़ैज़ान को सबने चिढ़ाया। आमिर क्यों नहीं हँसा?
-      en: The whole bus teased Faizan. Why did Aamir not laugh?
+      hi: आमिर को रोज़ चिढ़ाया जाता है। आज पूरी बस फ़ैज़ान को चिढ़ा रही है। आमिर को यह बुरा क्यों लगता है?
+      en: Aamir is teased every day. Today the whole bus is teasing Faizan. Why does Aamir feel sorry for him?
     options:
-      - hi: उसने मज़ाक सुना ही नहीं था
-        en: He had not heard the joke
-      - hi: वह चिढ़ाए जाने का दुख जानता था
-        en: He knew how teasing feels
-      - hi: उसे फ़ैज़ान से डर लगता था
-        en: He was afraid of Faizan
-      - hi: उसका भी गला बैठा हुआ था
-        en: He had a sore throat too
+      - hi: उसे मज़ाक समझ में नहीं आया
+        en: He did not understand the joke
+      - hi: वह चिढ़ाए जाने का दुख जानता है
+        en: He knows how teasing feels
+      - hi: उसे फ़ैज़ान की सीट चाहिए
+        en: He wants Faizan’s seat
+      - hi: वह सबसे पहले खुद चिढ़ाना चाहता था
+        en: He wanted to tease him first
     correctIndex: 1
     explanation:
       hi: जो आमिर को खुद बुरा लगता था, वह उसने दूसरे के साथ नहीं किया।

@@ -86,17 +86,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: हॉकी के सपने देखने वाली सलोमी टीम में क्यों नहीं चुनी गई?
-      en: Salomi dreamed of hockey. Why was she not picked for the team?
+      hi: सलोमी गोल करने के सपने देखती रही, पर हॉकी खेलने नहीं गई। चयन के दिन गेंद उससे क्यों नहीं सँभली?
+      en: Salomi dreamed of goals but never went out to play hockey. Why could she not control the ball at the trial?
     options:
       - hi: उसने अभ्यास नहीं किया था
         en: She had not practised
-      - hi: उसकी स्टिक टूट गई थी
-        en: Her stick had broken
-      - hi: वह मैदान में देर से पहुँची थी
-        en: She reached the ground late
-      - hi: उसकी उम्र अभी कम थी
-        en: She was still too young
+      - hi: उसने सपने कम देखे थे
+        en: She had not dreamed enough
+      - hi: किसी ने उसके लिए ताली नहीं बजाई
+        en: Nobody was cheering for her
+      - hi: वह रोज़ खेल-खेलकर थक गई थी
+        en: She was tired from training
     correctIndex: 0
     explanation:
       hi: चाह तो बहुत थी, पर अभ्यास के बिना गेंद उसके काबू में नहीं रही।

@@ -89,21 +89,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: ज़ैद को पवनचक्की का मॉडल बनाने से असल में कौन रोक रहा था?
-      en: What was really stopping Zaid from making his model windmill?
+      hi: ज़ैद के पास मॉडल बनाने का समय भी है, सामान भी। फिर भी वह रोज़ “कल” कहता है। उसे असल में कौन रोक रहा है?
+      en: Zaid has the time and everything he needs for his model, yet keeps saying “tomorrow”. What is really stopping him?
     options:
-      - hi: भोपाल की गरमी
-        en: The heat in Bhopal
+      - hi: समय की कमी
+        en: A shortage of time
       - hi: गोंद की कमी
         en: A shortage of glue
       - hi: उसका अपना आलस
         en: His own laziness
-      - hi: मशीन का शोर
-        en: The noisy machine
+      - hi: उसकी खराब किस्मत
+        en: His bad luck
     correctIndex: 2
     explanation:
-      hi: गरमी और गोंद तो बहाने थे। “कल” कहने वाला उसके भीतर था।
-      en: The heat and the glue were excuses. The voice saying tomorrow was his own.
+      hi: कमी किसी चीज़ की नहीं है। “कल” कहने वाला आलस उसके भीतर है।
+      en: Nothing is lacking. The voice saying tomorrow is his own laziness.
   - key: q2
     prompt:
       hi: आलस को “शरीरस्थो महान् रिपुः” कहा गया है। इसका क्या अर्थ है?

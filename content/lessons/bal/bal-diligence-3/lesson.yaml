@@ -89,21 +89,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: ऐन मेरी अंग्रेज़ी की किताब पढ़ने लायक कैसे बनी?
-      en: How did Ann Mary become able to read an English book?
+      hi: ऐन मेरी को नाव में रोज़ बीस मिनट खाली मिलते हैं। अंग्रेज़ी पढ़ना सीखने का सबसे अच्छा तरीका क्या है?
+      en: Ann Mary has twenty free minutes on the ferry each day. How can she best learn to read English?
     options:
-      - hi: छुट्टियों में ट्यूशन लेकर
-        en: By taking holiday tuition
-      - hi: एक रात में शब्दकोश रटकर
+      - hi: लंबी छुट्टियों का इंतज़ार करना
+        en: By waiting for the long holidays
+      - hi: एक रात में शब्दकोश रटना
         en: By cramming for one night
-      - hi: रोज़ नाव में तीन शब्द सीखकर
-        en: By learning three words a day
-      - hi: नाना से कहानी सुनकर
-        en: By hearing it read aloud
+      - hi: रोज़ कुछ नए शब्द सीखना
+        en: By learning a few words daily
+      - hi: किताब के बस चित्र देखना
+        en: By only looking at the pictures
     correctIndex: 2
     explanation:
-      hi: रोज़ के थोड़े-थोड़े शब्द जुड़कर बहुत हो गए।
-      en: A few words every day added up to a great many.
+      hi: रोज़ के थोड़े-थोड़े शब्द जुड़कर बहुत हो जाते हैं।
+      en: A few words every day add up to a great many.
   - key: q2
     prompt:
       hi: “क्षणशः कणशश्चैव” के अनुसार विद्या कैसे जुटती है?

@@ -83,21 +83,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: इमली की छाया में सुस्ताने के बाद सिद्धार्थ ने बचे पानी का क्या किया?
-      en: After resting under the tamarind, what did Siddharth do with his spare water?
+      hi: सिद्धार्थ के पास थोड़ा पानी बचा है। वह उसका क्या करे कि आगे चलकर दूसरों को छाया मिले?
+      en: Siddharth has some spare water. How can he use it so that others will have shade one day?
     options:
-      - hi: फलवाली मौसी को दिया
-        en: Gave it to the fruit seller
-      - hi: मुरझाते पौधे को दिया
-        en: Gave it to a sapling
-      - hi: गौरैयों के लिए रख दिया
-        en: Left it for the sparrows
-      - hi: अपने सिर पर डाल लिया
-        en: Poured it over his head
+      - hi: फलवाली मौसी को दे दे
+        en: Give it to the fruit seller
+      - hi: मुरझाते पौधे को दे दे
+        en: Give it to a sapling
+      - hi: प्यासी गौरैयों के लिए रख दे
+        en: Leave it for the sparrows
+      - hi: अपने सिर पर डाल ले
+        en: Pour it over his head
     correctIndex: 1
     explanation:
-      hi: उसने पौधा सींचा, ताकि आगे किसी और को छाया मिले।
-      en: He watered it so that someone else would have shade one day.
+      hi: आज सींचा हुआ पौधा कल पेड़ बनकर दूसरों को छाया देगा।
+      en: A sapling watered today grows into a tree that shades others.
   - key: q2
     prompt:
       hi: “वृक्षाः सत्पुरुषा इव” में पेड़ों को किनके जैसा कहा गया है?

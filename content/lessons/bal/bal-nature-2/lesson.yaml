@@ -58,11 +58,11 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: बारिश देखकर निला ने क्यों कहा, “चावल बरस रहा है”?
-      en: Why did Nila say “It’s raining rice” when the rain came?
+      hi: धान के सूखे खेतों पर बारिश होते देख निला ने क्यों कहा, “चावल बरस रहा है”?
+      en: Nila saw rain falling on the dry paddy fields. Why did she say, “It’s raining rice”?
     options:
-      - hi: बूँदें चावल जैसी दिखती थीं
-        en: The drops looked like grains
+      - hi: बादलों में चावल भरा होता है
+        en: Clouds are filled with rice grains
       - hi: छत पर चावल सूख रहा था
         en: Rice was drying on the roof
       - hi: बारिश से ही धान उगता है

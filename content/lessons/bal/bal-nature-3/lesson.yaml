@@ -83,16 +83,16 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: इबा के मामा ने पुदीना लेने का कौन-सा तरीका सिखाया?
-      en: How did Iba’s uncle teach her to gather mint?
+      hi: इबा चटनी के लिए पुदीना कैसे ले कि पौधा भी बढ़ता रहे?
+      en: How should Iba gather mint for chutney so that the plant keeps growing?
     options:
-      - hi: जड़ समेत खींच लेना
+      - hi: जड़ समेत खींच ले
         en: Pull it up by the roots
-      - hi: सारी पत्तियाँ नोच लेना
+      - hi: सारी पत्तियाँ नोच ले
         en: Strip off every single leaf
-      - hi: सूखी पत्तियाँ ही उठाना
-        en: Take only the dry leaves
-      - hi: ऊपर की पत्तियाँ चुनना
+      - hi: पूरी क्यारी ही खोदकर निकाल ले
+        en: Dig up the whole bed
+      - hi: ऊपर की पत्तियाँ चुन ले
         en: Pinch off the top leaves
     correctIndex: 3
     explanation:

@@ -77,17 +77,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: बूढ़े डाकिया दादाजी का थैला उठाते-उठाते दीपक ने क्या सीखा?
-      en: What did Deepak learn while carrying the old postman’s bag?
+      hi: दीपक रोज़ दादाजी का थैला उठाता है और रास्ते में उनसे चिड़ियों की बोली सीखता है। इससे क्या पता चलता है?
+      en: Deepak carries an old man’s bag each day and learns bird calls from him on the way. What does this show?
     options:
-      - hi: चिट्ठियाँ छाँटना
-        en: How to sort letters
-      - hi: चिड़ियों की बोली
-        en: The calls of birds
-      - hi: कंचों का निशाना
-        en: How to aim marbles
-      - hi: पहाड़ के छोटे रास्ते
-        en: Shortcuts up the hill
+      - hi: कुछ मिले, तभी मदद करनी चाहिए
+        en: We should help only for a reward
+      - hi: बड़ों के साथ से सीख मिलती है
+        en: Time with elders teaches us
+      - hi: ज्ञान केवल किताबों से मिलता है
+        en: Only books can teach us
+      - hi: धीरे चलना समय की बरबादी है
+        en: Walking slowly wastes time
     correctIndex: 1
     explanation:
       hi: दादाजी हर चिड़िया को आवाज़ से पहचानते थे। साथ चलकर दीपक भी सीख गया।

@@ -87,11 +87,11 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: शिक्षक दिवस पर कयल का सादा पन्ना टीचर के लिए खास क्यों था?
-      en: Why was Kayal’s plain page special to her teacher on Teachers’ Day?
+      hi: कयल ने सादे पन्ने पर लिखा कि टीचर ने उसकी कितनी मदद की। वह पन्ना टीचर के लिए खास क्यों था?
+      en: Kayal wrote on a plain page how her teacher had helped her. Why was it special to the teacher?
     options:
-      - hi: उस पर सुंदर चित्र था
-        en: It had a lovely drawing
+      - hi: उसका कागज़ महँगा था
+        en: The paper was expensive
       - hi: उसमें कठिन शब्द थे
         en: It used difficult words
       - hi: उसमें सच्चा आभार था

@@ -55,21 +55,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: यात्रा टलने से रूठा ओंकार छत से क्यों दौड़ा आया?
-      en: Omkar was sulking over a cancelled trip. What brought him running down?
+      hi: आई के पैर में मोच है, फिर भी वे ओंकार के खाने के लिए रसोई में जा रही हैं। ओंकार को क्या करना चाहिए?
+      en: Omkar’s mother has sprained her foot, yet limps to the kitchen to feed him. What should he do?
     options:
-      - hi: बाबा ने उसे डाँटकर बुलाया था
-        en: Baba had called him down angrily
-      - hi: आई दर्द में भी उसकी चिंता कर रही थीं
-        en: Aai was caring for him despite her pain
-      - hi: यात्रा की बस आ गई थी
-        en: The pilgrims’ bus had arrived
-      - hi: उसके दोस्त का फ़ोन आया था
-        en: His friend was on the phone
+      - hi: बैठकर खाना आने का इंतज़ार करे
+        en: Wait for her to bring his food
+      - hi: उन्हें बिठाकर उनकी सेवा करे
+        en: Seat her and look after her
+      - hi: यात्रा टलने पर रूठा रहे
+        en: Sulk about their cancelled trip
+      - hi: अपनी पसंद का पकवान माँगे
+        en: Ask for his favourite dish
     correctIndex: 1
     explanation:
-      hi: मोच के बावजूद आई उसके खाने के लिए उठी थीं।
-      en: Even with a sprain, his mother had got up to feed him.
+      hi: आई दर्द में भी उसकी चिंता करती हैं। अब देखभाल की बारी ओंकार की है।
+      en: She cares for him even in pain. Now it is Omkar’s turn to care for her.
   - key: q2
     prompt:
       hi: “सर्वतीर्थमयी माता” के अनुसार माँ में क्या बसा है?

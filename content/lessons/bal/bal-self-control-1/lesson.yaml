@@ -58,21 +58,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: इमरान से कैच छूटा और निनाद को गुस्सा आया। इस बार उसने क्या किया?
-      en: Imran dropped a catch and Ninad felt angry. What did he do this time?
+      hi: इमरान से कैच छूटा और निनाद को गुस्सा आ गया। शांत होने के लिए निनाद क्या करे?
+      en: Imran drops a catch and Ninad feels angry. What will help Ninad calm down?
     options:
-      - hi: मन में दस तक गिना
-        en: Counted silently to ten
-      - hi: खेल छोड़कर चला गया
-        en: Walked out of the game
-      - hi: इमरान की जगह बदल दी
-        en: Moved Imran to another spot
-      - hi: ज़मीन पर गेंद पटक दी
-        en: Flung the ball down
+      - hi: मन में दस तक गिने
+        en: Counting silently to ten
+      - hi: इमरान को खरी-खोटी सुनाए
+        en: Telling Imran he is useless
+      - hi: छूटे कैच को बार-बार याद करे
+        en: Brooding over the lost catch
+      - hi: ज़मीन पर गेंद पटक दे
+        en: Flinging the ball down
     correctIndex: 0
     explanation:
-      hi: गिनने से गुस्सा उतरा और वह सोचकर बोल पाया।
-      en: Counting let his anger settle, so he could choose his words.
+      hi: गिनने से गुस्सा उतरता है और हम सोचकर बोल पाते हैं।
+      en: Counting lets anger settle, so we can choose our words.
   - key: q2
     prompt:
       hi: निनाद की माफ़ी पर इमरान बोला, “वह बात अब भी सुनाई दे रही है।” मतलब?

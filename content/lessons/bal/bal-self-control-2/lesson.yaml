@@ -58,21 +58,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: प्रांजल के हाथ में अपने जैसा डिब्बा देखकर जुनाली ने क्या किया?
-      en: What did Junali do on seeing Pranjal with a box just like hers?
+      hi: जुनाली को प्रांजल के हाथ में बिलकुल अपने जैसा डिब्बा दिखता है। उसे सबसे पहले क्या करना चाहिए?
+      en: Junali sees Pranjal holding a box just like hers. What should she do first?
     options:
-      - hi: पहले अपना बस्ता जाँचा
-        en: Checked her own bag first
-      - hi: उसके हाथ से डिब्बा छीना
-        en: Snatched it from his hand
-      - hi: शिक्षिका से शिकायत की
-        en: Complained to the teacher
-      - hi: चुपके से उसका बस्ता खोला
-        en: Secretly searched his bag
+      - hi: अपना बस्ता जाँचे
+        en: Check her own bag
+      - hi: उसके हाथ से डिब्बा छीने
+        en: Snatch it from his hand
+      - hi: शिक्षिका से शिकायत करे
+        en: Complain to the teacher
+      - hi: चुपके से उसका बस्ता खोले
+        en: Secretly search his bag
     correctIndex: 0
     explanation:
-      hi: उसका डिब्बा उसी के बस्ते में था। जाँचने से झूठा आरोप टल गया।
-      en: Her box was in her own bag. Checking saved her from a false accusation.
+      hi: दो डिब्बे एक जैसे हो सकते हैं। पहले जाँच लेने से झूठा आरोप नहीं लगता।
+      en: Two boxes can look alike. Checking first prevents a false accusation.
   - key: q2
     prompt:
       hi: “अपरीक्ष्य न कर्तव्यम्” क्या सिखाता है?

@@ -86,21 +86,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: शोर भरे घर में कुणाल ने गणित के सवाल कैसे पूरे किए?
-      en: How did Kunal finish his sums in a noisy house?
+      hi: कुणाल के घर में हमेशा शोर रहता है। वह वहीं बैठकर गणित के सवाल अच्छी तरह कैसे कर सकता है?
+      en: Kunal’s house is always noisy. What is the best way for him to do his sums there?
     options:
       - hi: अपना ध्यान समेटकर
         en: By drawing in his attention
       - hi: सबको डाँटकर चुप कराके
         en: By shouting for silence
-      - hi: झील के किनारे जाकर
-        en: By going to the lakeside
+      - hi: साथ-साथ टीवी देखकर
+        en: By watching television as he works
       - hi: ताऊजी से हल करवाकर
         en: By having his uncle do them
     correctIndex: 0
     explanation:
-      hi: शोर वही रहा, पर उसने आँख-कान उधर से हटा लिए।
-      en: The noise stayed the same, but he turned his senses away from it.
+      hi: शोर न रुके, तब भी हम कछुए की तरह आँख-कान उधर से हटा सकते हैं।
+      en: Even if the noise goes on, we can draw our senses in like a tortoise.
   - key: q2
     prompt:
       hi: “कूर्मोऽङ्गानीव” में किस जीव का उदाहरण है?

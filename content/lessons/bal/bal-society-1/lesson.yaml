@@ -77,21 +77,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: डोल्मा ने भारी डिब्बों की किताबें ऊपर स्कूल तक कैसे पहुँचाईं?
-      en: How did Dolma get the books from the heavy cartons up to the school?
+      hi: किताबों के डिब्बे किसी बच्चे से नहीं उठते। चालीस बच्चे किताबें सीढ़ियों से ऊपर कैसे पहुँचाएँ?
+      en: The cartons of books are too heavy for any child. How can forty children get the books up the steps?
     options:
-      - hi: बच्चों की कतार बनाकर
-        en: With a line of children
-      - hi: डिब्बे रस्सी से खींचकर
-        en: By hauling them with rope
-      - hi: ट्रक को वापस बुलाकर
-        en: By calling the truck back
-      - hi: गाँव के बड़ों को बुलाकर
-        en: By fetching the villagers
+      - hi: कतार में हाथों-हाथ बढ़ाकर
+        en: Pass them along a line
+      - hi: एक-एक डिब्बा अकेले उठाकर
+        en: Each lift a carton alone
+      - hi: सबसे ताकतवर बच्चे पर छोड़कर
+        en: Leave it to the strongest
+      - hi: नीचे से किताबें ऊपर फेंककर
+        en: Throw them up from below
     correctIndex: 0
     explanation:
-      hi: हर बच्चे ने दो-दो किताबें आगे बढ़ाईं और भारी काम हल्का हो गया।
-      en: Each child passed two books at a time, and the heavy job became light.
+      hi: हर बच्चा दो-दो किताबें आगे बढ़ाए, तो भारी काम हल्का हो जाता है।
+      en: When each child passes two books at a time, the heavy job becomes light.
   - key: q2
     prompt:
       hi: “संहतिः कार्यसाधिका” में “संहतिः” का क्या अर्थ है?

@@ -89,17 +89,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: रेल में लोग मुत्तु से अलग-अलग भाषाओं में कौन-सी एक बात कह रहे थे?
-      en: What were people on the train all telling Muthu in different languages?
+      hi: रेल में कई राज्यों के लोग अपनी-अपनी भाषा में मुत्तु से कहते हैं, “ले बेटा, खा ले।” इससे क्या पता चलता है?
+      en: On a train, people from many states offer Muthu food, each in a different language. What does this show?
     options:
-      - hi: ले बेटा, खा ले
-        en: Here, child, eat
-      - hi: यह सीट मेरी है
-        en: This seat is mine
-      - hi: कहाँ जा रहे हो
-        en: Where are you going
-      - hi: खिड़की बंद कर दो
-        en: Shut the window
+      - hi: अपनापन हर जगह एक-सा है
+        en: Warmth is the same everywhere
+      - hi: हर राज्य का खाना एक-सा है
+        en: Every state eats the same food
+      - hi: पूरे देश की एक ही भाषा है
+        en: The country has just one language
+      - hi: भाषा अलग हो, तो मेल नहीं होता
+        en: Friends must share a language
     correctIndex: 0
     explanation:
       hi: भाषाएँ अलग थीं, पर अपनापन एक जैसा था।

@@ -58,21 +58,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: दादाजी को गेहूँ बाँटते देखकर सिमरन ने अपनी किताबों का क्या किया?
-      en: After seeing Dadaji share his wheat, what did Simran do with her books?
+      hi: दादाजी अपना अच्छा गेहूँ सबके साथ बाँटते हैं। सिमरन अपनी किताबों से ऐसा ही काम कैसे करे?
+      en: Dadaji shares his good wheat with everyone. How can Simran do the same with her books?
     options:
-      - hi: बेचकर गेहूँ खरीद लिया
-        en: Sold them to buy wheat
-      - hi: केवल फटी हुई बाँट दीं
-        en: Gave away only the torn ones
-      - hi: गली के बच्चों को पढ़ने दीं
-        en: Lent them to the lane’s children
-      - hi: अलमारी में बंद कर दीं
-        en: Locked them in a cupboard
+      - hi: उन्हें ऊँचे दाम पर बेच दे
+        en: Sell them at a high price
+      - hi: केवल फटी हुई किताबें बाँट दे
+        en: Give away only the torn ones
+      - hi: गली के बच्चों को पढ़ने दे
+        en: Lend them to other children
+      - hi: अलमारी में बंद कर दे
+        en: Lock them in a cupboard
     correctIndex: 2
     explanation:
-      hi: उसने सबसे प्यारी किताब भी सबके लिए रख दी।
-      en: She put out even her favourite for everyone to read.
+      hi: अपनी अच्छी चीज़ दूसरों के काम आने देना ही सच्चा बाँटना है।
+      en: Real sharing means letting others enjoy the good things we have.
   - key: q2
     prompt:
       hi: '“शतहस्त समाहर सहस्रहस्त सं किर”: सौ हाथों से जुटाओ, और बाँटो कितने हाथों से?'

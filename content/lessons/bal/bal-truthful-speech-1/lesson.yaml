@@ -95,21 +95,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: चारु के पोस्टर में इंद्रधनुष के रंग उलटे थे। ज़ोया ने क्या किया?
-      en: The rainbow on Charu’s poster had its colours reversed. What did Zoya do?
+      hi: चारु के पोस्टर में इंद्रधनुष के रंग उलटे हैं। ज़ोया क्या करे कि बात सच्ची भी हो और मीठी भी?
+      en: The rainbow on Charu’s poster has its colours reversed. How can Zoya be both truthful and kind?
     options:
-      - hi: पोस्टर को बढ़िया कहकर बात टाल दी
-        en: Called it perfect and said no more
-      - hi: शिक्षिका से गलती बताने को कहा
-        en: Asked the teacher to tell her
-      - hi: तारीफ़ की, फिर नरमी से गलती बताई
-        en: Praised it, then gently told her
-      - hi: चारु से छिपाकर खुद रंग बदल दिए
-        en: Recoloured it without telling her
+      - hi: पोस्टर को बढ़िया कहकर बात टाल दे
+        en: Call it perfect and say no more
+      - hi: पूरी कक्षा के सामने गलती पर हँसे
+        en: Laugh at it in front of the class
+      - hi: खूबी सराहे, नरमी से गलती बताए
+        en: Praise the good, then gently tell her
+      - hi: चारु से छिपाकर खुद रंग बदल दे
+        en: Secretly recolour it without telling her
     correctIndex: 2
     explanation:
-      hi: ज़ोया ने बादलों की सच्ची तारीफ़ की, गलती बताई और मदद भी की।
-      en: Zoya honestly praised the clouds, named the mistake and offered to help.
+      hi: सच्ची तारीफ़ के साथ नरमी से गलती बताने में सच भी है और मिठास भी।
+      en: Honest praise with a gentle correction is both true and kind.
   - key: q2
     prompt:
       hi: “सत्यं ब्रूयात् प्रियं ब्रूयात्” कैसे बोलने को कहता है?

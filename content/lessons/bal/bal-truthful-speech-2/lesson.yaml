@@ -80,21 +80,21 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: बिभु की किस बात से स्कूल की रसोइया मौसी खुश हो गईं?
-      en: What did Bibhu do that made the school cook so happy?
+      hi: बिभु को स्कूल की रसोइया मौसी का दालमा बहुत पसंद है। उसकी कौन-सी बात मौसी को खुश करेगी?
+      en: Bibhu loves the dal that the school cook makes. Which words of his will make her happy?
     options:
-      - hi: उसने सारे बरतन माँज दिए
-        en: He scrubbed all her pots
-      - hi: उसने दालमे की सच्ची तारीफ़ की
-        en: He honestly praised her dalma
-      - hi: वह घर से जीरा ले आया
-        en: He brought cumin from home
-      - hi: उसने कतार को चुप कराया
-        en: He made the queue be quiet
+      - hi: जल्दी करो, मुझे भूख लगी है
+        en: Hurry up, I am hungry
+      - hi: आपका दालमा बहुत अच्छा है
+        en: Your dal is delicious
+      - hi: आज फिर वही कद्दू बना दिया
+        en: Not the same pumpkin again
+      - hi: मुझे बाकी सबसे ज़्यादा देना
+        en: Give me more than the others
     correctIndex: 1
     explanation:
-      hi: मौसी को पहली बार पता चला कि कोई उनकी मेहनत पहचानता है।
-      en: For the first time, she learned that someone noticed her effort.
+      hi: सच्ची तारीफ़ से मौसी को पता चलता है कि कोई उनकी मेहनत पहचानता है।
+      en: Honest praise tells her that someone notices her effort.
   - key: q2
     prompt:
       hi: “वचने का दरिद्रता” हमसे क्या पूछता है?

@@ -86,8 +86,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: पेमा की कक्षा में बिना ताले की अलमारी किस वजह से चल पाती थी?
-      en: What kept the unlocked bookshelf in Pema’s class going?
+      hi: पेमा की कक्षा में किताबों की खुली अलमारी है। न कोई पहरा देता है, न हिसाब रखता है। वह कैसे चल पाती है?
+      en: Pema’s class has an open bookshelf that nobody guards or checks. What keeps it going?
     options:
       - hi: जुर्माने के डर से
         en: Fear of a fine
@@ -103,21 +103,21 @@ questions:
       en: Such a shelf works only while everyone is honest.
   - key: q2
     prompt:
-      hi: पेमा भीगी किताब की बात छिपाए रखती, तो क्या होता?
-      en: What would have happened if Pema had kept the soaked book a secret?
+      hi: कक्षा की खोई किताब पेमा के पास है, पर बच्चे नीमा का नाम ले रहे हैं। पेमा चुप रहे, तो क्या होगा?
+      en: Pema has the missing class book, but the children suspect Nima. What will happen if Pema keeps quiet?
     options:
-      - hi: अलमारी में नई किताबें आतीं
-        en: The shelf would get new books
-      - hi: सबका भरोसा बढ़ जाता
-        en: Everyone’s trust would grow
-      - hi: शक किसी बेकसूर पर रहता
-        en: Someone innocent would be suspected
-      - hi: किसी पर कोई असर न होता
-        en: Nobody would be affected
+      - hi: अलमारी में नई किताबें आएँगी
+        en: The shelf will get new books
+      - hi: सबका भरोसा बढ़ जाएगा
+        en: Everyone’s trust will grow
+      - hi: दोष बेकसूर पर आएगा
+        en: The wrong child is blamed
+      - hi: किसी पर कोई असर नहीं होगा
+        en: Nobody will be affected
     correctIndex: 2
     explanation:
-      hi: नीमा पर शक होने लगा था और अलमारी भी बंद होने वाली थी।
-      en: Nima was already suspected, and the shelf was about to close.
+      hi: सच छिपाने से बेकसूर नीमा पर शक बना रहेगा और सबका भरोसा टूटेगा।
+      en: Hiding the truth leaves Nima under suspicion and breaks everyone’s trust.
   - key: q3
     prompt:
       hi: “सर्वं सत्ये प्रतिष्ठितम्” का क्या अर्थ है?

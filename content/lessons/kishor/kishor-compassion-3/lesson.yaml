@@ -100,17 +100,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: तोम्बा की जगह टीम में आया लड़का घायल होकर अकेला बैठा था। तोम्बा उसकी मदद को क्यों गया?
-      en: The boy who took Tomba’s place in the team sat injured and alone. Why did Tomba go to help?
+      hi: तोम्बा पूरे सत्र टीम से बाहर बैठा। अब उसका घायल प्रतिद्वंद्वी अकेला बैठा है, और तोम्बा बिना कहे, बिना स्वार्थ मदद करता है। क्यों?
+      en: Tomba spent a season on the bench. Now his injured rival sits alone, and Tomba helps, unasked and wanting nothing. Why?
     options:
-      - hi: वह बाहर बैठने का दुख जानता था
-        en: He knew how being left out feels
-      - hi: उसे अपनी जर्सी वापस चाहिए थी
-        en: He wanted to get his shirt back
-      - hi: शिक्षिका ने उसे आदेश दिया था
-        en: His teacher had ordered him to go
-      - hi: वह उससे माफ़ी मँगवाना चाहता था
-        en: He wanted to force an apology
+      - hi: वह बाहर बैठने का दुख जानता है
+        en: He knows how being left out feels
+      - hi: उसे अपनी जर्सी वापस चाहिए
+        en: He wants to get his shirt back
+      - hi: शिक्षिका ने उसे आदेश दिया है
+        en: His teacher has ordered him to go
+      - hi: वह उससे माफ़ी मँगवाना चाहता है
+        en: He wants to force an apology
     correctIndex: 0
     explanation:
       hi: उसने दूसरे के चेहरे पर अपना ही दुख पहचाना। करुणा यहीं से शुरू होती है।

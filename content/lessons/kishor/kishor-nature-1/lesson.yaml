@@ -131,8 +131,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: रेवा ने प्रोजेक्ट में “हम नदी को क्या देते हैं” वाला कॉलम ख़ाली क्यों छोड़ा?
-      en: Why did Reva leave the project column “what we give the river” empty?
+      hi: रेवा ने नदी में अपने शहर का कचरा देखा। फिर उसने प्रोजेक्ट में “हम नदी का क्या भला करते हैं” वाला कॉलम ख़ाली क्यों छोड़ा?
+      en: Reva saw the river full of her town’s litter. Her project asked what good the town does the river. Why did she leave that blank?
     options:
       - hi: उसे सवाल समझ में नहीं आया
         en: She misread the question

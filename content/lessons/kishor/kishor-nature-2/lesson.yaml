@@ -96,8 +96,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: सुंदरबन में चक्रवात आया, पर तापस के गाँव का तटबंध बच गया। क्यों?
-      en: A cyclone struck the Sundarbans, but the embankment at Tapas’s village held. Why?
+      hi: चक्रवात पूरे तट से टकराया। खुले किनारे पर तटबंध टूट गया, पर मैंग्रोव के पीछे बचा रहा। क्यों?
+      en: A cyclone hit the whole coast. The embankment broke along the bare shore but held behind the mangroves. Why?
     options:
       - hi: उस किनारे के पेड़ पहले ही काट दिए गए थे
         en: That shore had been cleared of trees
@@ -105,8 +105,8 @@ questions:
         en: The cyclone never reached that side
       - hi: मैंग्रोव ने लहरों का ज़ोर तोड़ दिया
         en: Mangroves weakened the waves
-      - hi: गाँव वाले रात भर बाँध थामे रहे
-        en: Villagers propped it up all night
+      - hi: जड़ों ने वहाँ की मिट्टी ढीली कर दी थी
+        en: The roots had loosened the soil there
     correctIndex: 2
     explanation:
       hi: बाघ के लिए बचाया गया जंगल गाँव की ढाल बन गया।

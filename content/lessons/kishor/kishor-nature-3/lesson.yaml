@@ -94,17 +94,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: कोमल बहन के पौधे सींचना छोड़ने वाली थी। क्या जानकर उसने फिर मटका उठाया?
-      en: Komal was about to stop watering her sister’s saplings. What did she learn that made her go on?
+      hi: कोमल जिस नीम के नीचे बैठी है, उसे बुआ ने सींचा था, पर ख़ुद कभी उसकी छाया नहीं पाई। इससे क्या सीख मिलती है?
+      en: Komal sits under a neem that her aunt watered but never got any shade from. What does this teach her?
     options:
-      - hi: पौधे बचाने पर इनाम मिलने वाला था
-        en: There was a prize for saving saplings
-      - hi: अगले ही दिन बारिश आने वाली थी
-        en: The rains were due the very next day
-      - hi: उसका अपना पेड़ भी किसी ने सींचा था
-        en: Someone had done the same for her tree
-      - hi: मेहँदी की कक्षा बंद हो चुकी थी
-        en: The henna class had been cancelled
+      - hi: वही पेड़ लगाओ जो अपने काम आए
+        en: Plant only what you will use yourself
+      - hi: पौधे बिना देखभाल के बढ़ जाते हैं
+        en: Saplings grow without any care
+      - hi: हमारी मेहनत अगली पीढ़ी को फलती है
+        en: Our care serves those who follow
+      - hi: पौधे सींचने की मेहनत बेकार ही जाती है
+        en: Watering trees is wasted effort
     correctIndex: 2
     explanation:
       hi: वह उस नीम की छाया में बैठी थी जिसे बुआ ने सूखे में बचाया था।

@@ -97,8 +97,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: इमरान को पिता के ऑटो से झेंप होती थी। घर के हिसाब की डायरी पढ़कर उसे क्या समझ आया?
-      en: Imran was embarrassed by his father’s auto-rickshaw. What did the family’s account book show him?
+      hi: घर के हिसाब में इमरान देखता है कि उसकी फ़ीस भरी गई, पर पिता का चश्मा तीन बार टला। इससे क्या समझ आता है?
+      en: The family’s account book shows Imran’s fees paid and his father’s new glasses put off three times. What does it tell him?
     options:
       - hi: माता-पिता उससे पैसे वापस चाहते हैं
         en: That his parents expected repayment

@@ -121,17 +121,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: निबंध का इनाम जीतकर सुकमती सबसे पहले अपनी आँगनवाड़ी शिक्षिका के पास क्यों गई?
-      en: After winning an essay prize, why did Sukmati go first to her anganwadi teacher?
+      hi: निबंध का इनाम जीतकर सुकमती सबसे पहले उन शिक्षिका का आभार मानती है जिन्होंने उसे बस शुरू के अक्षर सिखाए थे। क्यों?
+      en: After winning an essay prize, Sukmati first thanks the teacher who taught her only her first letters. Why?
     options:
       - hi: निबंध उन्हीं ने लिखकर दिया था
-        en: She had written the essay for her
-      - hi: पहला अक्षर उन्हीं ने सिखाया था
-        en: She had taught Sukmati her first letter
-      - hi: वे प्रतियोगिता की निर्णायक थीं
-        en: She had been one of the judges
-      - hi: उन्होंने ट्रॉफ़ी देखने को माँगी थी
-        en: She had asked to see the trophy
+        en: That teacher wrote the essay for her
+      - hi: सारी पढ़ाई वहीं से शुरू हुई थी
+        en: All her learning began there
+      - hi: बाद के शिक्षकों ने कुछ नहीं सिखाया
+        en: Later teachers taught her nothing
+      - hi: उसे उनसे एक और इनाम चाहिए था
+        en: She hopes to get another prize
     correctIndex: 1
     explanation:
       hi: सुकमती की सारी पढ़ाई उसी पहले अक्षर से शुरू हुई थी।

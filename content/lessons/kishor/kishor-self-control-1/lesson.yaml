@@ -103,8 +103,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: सना एक पन्ना भी बिना फ़ोन उठाए नहीं पढ़ पाती थी। कौन-सा उपाय काम आया?
-      en: Sana could not read one page without reaching for her phone. What worked for her?
+      hi: सना एक पन्ना भी बिना फ़ोन उठाए नहीं पढ़ पाती। कौन-सा उपाय सबसे ज़्यादा काम आएगा?
+      en: Sana cannot read one page without reaching for her phone. What is most likely to work?
     options:
       - hi: पहले ही दिन दो घंटे का प्रण लेना
         en: A two-hour vow on the very first day
@@ -116,8 +116,8 @@ questions:
         en: Phone away, and building up slowly
     correctIndex: 3
     explanation:
-      hi: उसने लालच से दूरी बनाई और पाँच मिनट से अभ्यास शुरू किया।
-      en: She put distance between herself and the temptation, and began with five minutes.
+      hi: लालच से दूरी और पाँच मिनट से शुरू किया अभ्यास, दोनों मिलकर ध्यान बढ़ाते हैं।
+      en: Distance from the temptation, and practice that starts at five minutes, build attention.
   - key: q2
     prompt:
       hi: गीता के अनुसार चंचल मन किन दो उपायों से वश में आता है?

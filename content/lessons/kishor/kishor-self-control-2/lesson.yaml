@@ -103,17 +103,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: ट्रायल से पहले की रात जोएल ने ऑनलाइन खेल के बारे में क्या समझा, जिससे वह रुक सका?
-      en: The night before his trial, what did Joel realise about his online game that helped him stop?
+      hi: जोएल को सुबह जल्दी उठना है, पर ऑनलाइन खेल में हर राउंड के बाद अगला अपने आप शुरू हो जाता है। उसे क्या समझना चाहिए?
+      en: Joel must be up early, but his online game starts a new round whenever one ends. What should he realise?
     options:
-      - hi: माँ फ़ोन करके पूछने वाली हैं
-        en: His mother was about to ring
-      - hi: खेल ख़ुद कभी ख़त्म नहीं होगा
-        en: It would never end by itself
-      - hi: फ़ोन की बैटरी जाने वाली है
-        en: His battery was about to die
-      - hi: उसकी टीम अब जीत नहीं सकती
-        en: His squad could no longer win
+      - hi: खेल ही बता देगा कि कब रुकना है
+        en: The game will tell him when to stop
+      - hi: रुकना उसे ख़ुद तय करना होगा
+        en: He must choose to stop
+      - hi: एक और जीत से मन भर जाएगा
+        en: One more win will satisfy him
+      - hi: टीम की रैंक नींद से ज़्यादा ज़रूरी है
+        en: His rank matters more than sleep
     correctIndex: 1
     explanation:
       hi: अगला राउंड अपने आप शुरू होता था, इसलिए रुकना उसे ही चुनना था।

@@ -111,17 +111,17 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: सहेली के संदेश का स्क्रीनशॉट देखकर हरलीन भड़की, पर एक घंटा रुकी। पूछने पर क्या पता चला?
-      en: A screenshot of her friend’s message enraged Harleen, but she waited an hour and asked. What did she learn?
+      hi: अधूरा स्क्रीनशॉट देखकर हरलीन भड़की। रुककर पूछा, तो पूरा संदेश उसके बचाव में निकला। इससे क्या सीख मिलती है?
+      en: A cropped screenshot enraged Harleen. She waited, asked, and found that the full message defended her. What does this teach?
     options:
-      - hi: पूरा संदेश उसके बचाव में था
-        en: The full message defended her
-      - hi: संदेश किसी और हरलीन पर था
-        en: It was about another Harleen
-      - hi: सहेली का फ़ोन चोरी हो गया था
-        en: Her friend’s phone was stolen
-      - hi: सहेली ने मज़ाक में बुराई की थी
-        en: Her friend had insulted her in fun
+      - hi: जवाब देने से पहले बात जाँच लो
+        en: Check before you react
+      - hi: स्क्रीनशॉट हमेशा पूरी बात बताता है
+        en: A screenshot tells the whole story
+      - hi: तुरंत दिया जवाब सबसे अच्छा होता है
+        en: The quickest reply is the best
+      - hi: दोस्तों से कभी सवाल मत करो
+        en: Never question your friends
     correctIndex: 0
     explanation:
       hi: आगे-पीछे के शब्द काट देने से बात का अर्थ उलट गया था।

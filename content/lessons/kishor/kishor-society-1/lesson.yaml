@@ -108,15 +108,15 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: कक्षा गीत की भाषा पर बँटी थी। खुम्बार ने सबसे पहले क्या तय करवाया?
-      en: Her class was split over the language of its song. What did Khumbar get them to settle first?
+      hi: कक्षा गीत की भाषा पर दो गुटों में बँटी है। पहले क्या तय करने से दोनों को साझा उद्देश्य मिलेगा?
+      en: A class is split over the language of its song. What should the two camps settle first to find a shared purpose?
     options:
       - hi: किस गुट में ज़्यादा बच्चे हैं
-        en: Which camp had more people
+        en: Which camp has more people
       - hi: कौन-सी भाषा ज़्यादा पुरानी है
-        en: Which language was older
+        en: Which language is older
       - hi: सबसे आगे कौन खड़ा होगा
-        en: Who would stand in front
+        en: Who will stand in front
       - hi: गीत में कहना क्या है
         en: What the song should say
     correctIndex: 3

@@ -105,8 +105,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: अनन्या ने प्रतिद्वंद्वी आरिफ़ के साथ अपनी कॉपी बाँटी और दूसरे स्थान पर आई। उसे क्या मिला?
-      en: Ananya shared her notes with her rival Arif and came second. What did she gain?
+      hi: अनन्या ने चाँद की कलाएँ बस रटी थीं। प्रतिद्वंद्वी आरिफ़ के साथ एक बच्ची को समझाते हुए वह बोल उठी, “अच्छा, ऐसे!” उसे क्या मिला?
+      en: Ananya had only memorised the moon’s phases. Explaining them to a child with her rival, she thinks, “So that’s why!” What has she gained?
     options:
       - hi: मदद करने के अलग अंक
         en: Bonus marks for helping

@@ -110,8 +110,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: छोटे बच्चे कप्तान मोहित की तरह बस में धक्का देने लगे थे। उन्होंने कतार लगाना कैसे सीखा?
-      en: Juniors were copying captain Mohit’s pushing at the bus. How did they learn to queue?
+      hi: छोटे बच्चे कप्तान मोहित की नकल में बस पर धक्का देते हैं। वे कतार लगाना सबसे अच्छी तरह कैसे सीखेंगे?
+      en: Juniors push at the bus because they copy their captain, Mohit. How will they best learn to queue?
     options:
       - hi: मोहित का लंबा भाषण सुनकर
         en: By hearing his long lecture
@@ -119,7 +119,7 @@ questions:
         en: By fearing a ban from the team
       - hi: खिड़की वाली सीट के लालच में
         en: By being promised window seats
-      - hi: मोहित को कतार में लगते देखकर
+      - hi: मोहित को कतार में देखकर
         en: By seeing him wait his turn
     correctIndex: 3
     explanation:

@@ -114,8 +114,8 @@ homeTask:
 questions:
   - key: q1
     prompt:
-      hi: किसान कहता है, “बादल मेरी नहीं सुनता, मंडी भी नहीं। यह जड़ सुनती है।” उसका आशय क्या है?
-      en: A farmer says, “The clouds don’t listen to me. Nor does the market. This root does.” What does he mean?
+      hi: पौधा रोपते हुए किसान कहता है, “बादल मेरी नहीं सुनता, मंडी भी नहीं। यह जड़ सुनती है।” उसका आशय क्या है?
+      en: Planting a seedling, a farmer says, “The clouds don’t listen to me. Nor does the market. This root does.” What does he mean?
     options:
       - hi: मेहनत से अच्छा भाव मिलना तय है
         en: Hard work guarantees a good price
@@ -124,7 +124,7 @@ questions:
       - hi: सब भाग्य से होता है, मेहनत से कुछ नहीं
         en: Luck alone decides everything
       - hi: ध्यान उस पर दो जो अपने हाथ में है
-        en: Attend to what is within your control
+        en: Attend to what you can control
     correctIndex: 3
     explanation:
       hi: बारिश और भाव उसके बस में नहीं, पर रोपाई की सावधानी उसके बस में है।

@@ -110,7 +110,7 @@ questions:
       - hi: अपनी हैसियत से ऊँची पढ़ाई का सपना देखना
         en: Hoping to study beyond her means
       - hi: दो रास्तों को सारे रास्ते मान लेना
-        en: Taking two options for all of them
+        en: Assuming no other options exist
     correctIndex: 3
     explanation:
       hi: दुखी होना स्वाभाविक है। चूक यह है कि निराशा में बचे हुए रास्ते दिखने बंद हो गए।

@@ -1,6 +1,11 @@
-import { findDailyParticipation, normalizeClassCode } from '../../../src/domain/classCode';
+import { normalizeClassCode } from '../../../src/domain/classCode';
 import { listSchedulableDates } from '../../../src/domain/classroom';
-import { getContestSeries, listParticipations, splitCountdown } from '../../../src/domain/contests';
+import {
+  findDailyParticipation,
+  getContestSeries,
+  listParticipations,
+  splitCountdown,
+} from '../../../src/domain/contests';
 import { buildContestEntry } from '../../support/builders';
 import { addMinutes, buildAttempt, buildContest, NOW_MS } from '../../support/contestBuilders';
 

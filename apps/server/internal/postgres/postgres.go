@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"sankalp.org/server/internal/apperror"
 	"sankalp.org/server/internal/contest"
@@ -39,6 +40,8 @@ func Open(ctx context.Context, databaseURL string, poolSize int32) (*Store, erro
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
 		connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+		// Otherwise pgx formats each uuid.UUID as text, and parses it again to send it in binary.
+		pgxuuid.Register(connection.TypeMap())
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)

@@ -63,7 +63,8 @@ func (s *Service) ensureDailyContests(ctx context.Context, stage model.Stage) ([
 			continue
 		}
 		pool, err := s.content.ListBookletQuestions(ctx, stage)
-		if err != nil || len(pool) == 0 {
+		// A contest is never redrawn, and the pool is incomplete while content is first published.
+		if err != nil || len(pool) < questionCountByKind[model.ContestKindDaily] {
 			return contests, err
 		}
 		created, err := s.insertContest(ctx, newDailyContest(stage, date), pool, history)

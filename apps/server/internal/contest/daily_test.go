@@ -29,6 +29,16 @@ func getTodaysContest(t *testing.T, f *contesttest.Fixture, stage model.Stage) c
 	return f.GetContest(listDailyContests(t, f.App, stage, 0, 1)[0].ID)
 }
 
+func publishBookletQuestions(t *testing.T, application *apptest.App, questionCount int) {
+	t.Helper()
+	pool := make([]model.Question, questionCount)
+	for index := range pool {
+		pool[index] = model.Question{ID: uuid.New(), Options: make([]model.QuestionOption, 2), CorrectIndex: new(0)}
+	}
+	_, err := application.Content.PublishQuestionBank(t.Context(), model.StageBal, model.QuestionBank{BookletQuestions: pool})
+	require.NoError(t, err)
+}
+
 func requireNextStart(t *testing.T, err error, expectedCode model.ProblemCode, expectedStart string) {
 	t.Helper()
 	apptest.RequireCode(t, err, expectedCode)
@@ -67,17 +77,25 @@ func TestListDailyContests_OverAMonth_RepeatsNoQuestionWithinSevenDays(t *testin
 
 func TestListDailyContests_SmallPool_RepeatsQuestions(t *testing.T) {
 	apptest.ForEachStore(t, func(t *testing.T, application *apptest.App) {
-		pool := make([]model.Question, 6)
-		for index := range pool {
-			pool[index] = model.Question{ID: uuid.New(), Options: make([]model.QuestionOption, 2), CorrectIndex: new(0)}
-		}
-		_, err := application.Content.PublishQuestionBank(t.Context(), model.StageBal, model.QuestionBank{BookletQuestions: pool})
-		require.NoError(t, err)
+		publishBookletQuestions(t, application, 6)
 
 		contests := listDailyContests(t, application, model.StageBal, 0, 7)
 
 		require.Len(t, contests, 7)
 		assert.Len(t, contests[6].Questions, 5)
+	})
+}
+
+func TestListDailyContests_ScheduledWhileThePoolHadFourQuestions_HasFiveLater(t *testing.T) {
+	apptest.ForEachStore(t, func(t *testing.T, application *apptest.App) {
+		publishBookletQuestions(t, application, 4)
+		require.NoError(t, application.Contests.ScheduleAhead(t.Context()))
+		publishBookletQuestions(t, application, 40)
+
+		contests := listDailyContests(t, application, model.StageBal, 0, 1)
+
+		require.Len(t, contests, 1)
+		assert.Len(t, contests[0].Questions, 5)
 	})
 }
 

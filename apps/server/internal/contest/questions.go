@@ -11,8 +11,8 @@ import (
 	"sankalp.org/server/internal/model"
 )
 
-// drawQuestions gives the contest the questions of pool that history used least recently, or all of
-// them if pool is too small. Ties and the order are random, but the same on every replica.
+// drawQuestions gives the contest the questions of pool that history used least recently. The caller
+// has checked the size of pool. Ties and the order are random, but the same on every replica.
 func (c *Contest) drawQuestions(pool []model.Question, history []Contest) {
 	lastUseByQuestionID := map[uuid.UUID]time.Time{}
 	for _, earlier := range history {
@@ -31,7 +31,7 @@ func (c *Contest) drawQuestions(pool []model.Question, history []Contest) {
 	slices.SortStableFunc(questions, func(a, b model.Question) int {
 		return lastUseByQuestionID[a.ID].Compare(lastUseByQuestionID[b.ID])
 	})
-	c.Questions = questions[:min(len(questions), questionCountByKind[c.Kind])]
+	c.Questions = questions[:questionCountByKind[c.Kind]]
 	shuffleQuestions(random, c.Questions)
 
 	c.QuestionIDs = make([]uuid.UUID, len(c.Questions))

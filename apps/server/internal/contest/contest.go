@@ -16,6 +16,8 @@ const (
 	TopCount = 100
 
 	day = 24 * time.Hour
+	// derivedIDVersion is the version of the UUIDs that are derived from idNamespace.
+	derivedIDVersion = 5
 )
 
 // IndiaTime is Asia/Kolkata, which has no daylight saving time.

@@ -20,6 +20,10 @@ func (s *Service) ScheduleWeeklyContest(ctx context.Context, teacherID, classID 
 	if err != nil {
 		return model.ClassContest{}, err
 	}
+	// With the id of a future daily or national contest, this one would be served instead of it.
+	if input.ID.Version() == derivedIDVersion {
+		return model.ClassContest{}, apperror.Invalid("id %s is a version %d UUID, expected a random one", input.ID, derivedIDVersion)
+	}
 	history, err := s.store.ListClassContests(ctx, classID)
 	if err != nil {
 		return model.ClassContest{}, fmt.Errorf("list contests of class %s: %w", classID, err)

@@ -72,6 +72,18 @@ func TestScheduleWeeklyContest_DateOutOfRange_IsInvalid(t *testing.T) {
 	})
 }
 
+func TestScheduleWeeklyContest_IDOfARecurringContest_IsInvalid(t *testing.T) {
+	contesttest.ForEachStore(t, func(t *testing.T, f *contesttest.Fixture) {
+		class, input := f.CreateClass(), f.BuildWeeklyInput(1)
+		input.ID = getTodaysContest(t, f, model.StageBal).ID
+		require.NoError(t, f.Store.DeleteContest(t.Context(), input.ID))
+
+		_, err := f.Contests.ScheduleWeeklyContest(t.Context(), class.TeacherID, class.ID, input)
+
+		apptest.RequireCode(t, err, model.ProblemCodeInvalidRequest)
+	})
+}
+
 func TestScheduleWeeklyContest_TooFewQuestions_IsRefused(t *testing.T) {
 	contesttest.ForEachStore(t, func(t *testing.T, f *contesttest.Fixture) {
 		class := f.CreateClass()

@@ -3,8 +3,8 @@ package contest
 import (
 	"bytes"
 	"encoding/csv"
+	"regexp"
 	"strconv"
-	"strings"
 
 	"sankalp.org/server/internal/model"
 )
@@ -12,8 +12,9 @@ import (
 // Without a byte-order mark, Excel reads UTF-8 in the system's code page.
 const byteOrderMark = "\uFEFF"
 
-// formulaPrefixes start a formula in a spreadsheet. Some locales also accept the full-width forms.
-var formulaPrefixes = []string{"=", "+", "-", "@", "＝", "＋", "－", "＠"}
+// formulaStartPattern matches where a spreadsheet could start a formula. Some locales also accept the
+// full-width signs, and some also split cells at semicolons.
+var formulaStartPattern = regexp.MustCompile(`(^|;)([\s"]*[-=+@＝＋－＠])`)
 
 var csvLabelsByLanguage = map[model.Language]struct {
 	header            []string
@@ -46,10 +47,5 @@ func EncodeResultsCSV(results model.ClassResults, language model.Language) ([]by
 
 // escapeFormula adds the apostrophe that keeps a cell text.
 func escapeFormula(text string) string {
-	for _, prefix := range formulaPrefixes {
-		if strings.HasPrefix(text, prefix) {
-			return "'" + text
-		}
-	}
-	return text
+	return formulaStartPattern.ReplaceAllString(text, "${1}'${2}")
 }

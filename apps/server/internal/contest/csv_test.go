@@ -39,3 +39,12 @@ func TestEncodeResultsCSV_NameLikeAFormula_StaysText(t *testing.T) {
 		assert.Equal(t, []string{"'" + name, "'" + name}, []string{rows[1][1], rows[2][1]})
 	}
 }
+
+func TestEncodeResultsCSV_FormulaAfterASemicolon_StaysText(t *testing.T) {
+	results := model.ClassResults{AbsentMembers: []model.ClassMember{{DisplayName: "A;=1+1;B-C"}}}
+
+	encoded, err := contest.EncodeResultsCSV(results, model.LanguageEn)
+
+	require.NoError(t, err)
+	assert.Contains(t, string(encoded), ",A;'=1+1;B-C,")
+}

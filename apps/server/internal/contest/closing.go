@@ -2,6 +2,7 @@ package contest
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -46,7 +47,12 @@ func (s *Service) CloseContest(ctx context.Context, contestID uuid.UUID) error {
 		if message == nil {
 			return nil
 		}
-		return s.mailer.Send(ctx, *message)
+		err := s.mailer.Send(ctx, *message)
+		if errors.Is(err, mail.ErrRecipientRejected) {
+			s.logger.WarnContext(ctx, "drop summary", "contestId", contestID, "error", err)
+			return nil
+		}
+		return err
 	})
 }
 

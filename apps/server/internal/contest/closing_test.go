@@ -11,6 +11,7 @@ import (
 
 	"sankalp.org/server/dev/contesttest"
 	"sankalp.org/server/internal/contest"
+	"sankalp.org/server/internal/mail"
 	"sankalp.org/server/internal/model"
 )
 
@@ -94,7 +95,18 @@ func TestCloseContest_MailFails_RanksAndStaysDue(t *testing.T) {
 	})
 }
 
-func TestCloseContest_MailFailsUntilTheDeadline_GivesUp(t *testing.T) {
+func TestCloseContest_RecipientRejected_StopsRetrying(t *testing.T) {
+	contesttest.ForEachStore(t, func(t *testing.T, f *contesttest.Fixture) {
+		weekly := f.ScheduleWeekly(f.CreateClass(), 0)
+		f.Mailer.SetError(mail.ErrRecipientRejected)
+
+		f.CloseContest(weekly)
+
+		assert.Empty(t, listDueIDs(t, f))
+	})
+}
+
+func TestCloseContest_MailFailsUntilTheDeadline_StopsRetrying(t *testing.T) {
 	contesttest.ForEachStore(t, func(t *testing.T, f *contesttest.Fixture) {
 		weekly := f.ScheduleWeekly(f.CreateClass(), 0)
 		f.Mailer.SetError(errors.New("SMTP is down"))

@@ -44,6 +44,7 @@ type Service struct {
 	classes  *classroom.Service
 	content  *content.Service
 	mailer   mail.Sender
+	logger   *slog.Logger
 	now      func() time.Time
 	schedule Schedule
 
@@ -65,6 +66,7 @@ func NewService(schedule Schedule, dependencies Dependencies) (*Service, error) 
 		classes:  dependencies.Classes,
 		content:  dependencies.Content,
 		mailer:   dependencies.Mailer,
+		logger:   dependencies.Logger,
 		now:      dependencies.Now,
 		schedule: schedule,
 	}

@@ -10,6 +10,11 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
+const minPermanentReplyCode = 500
+
+// ErrRecipientRejected reports a permanent refusal of the recipient, which a retry would repeat.
+var ErrRecipientRejected = errors.New("SMTP server rejected the recipient permanently")
+
 // Message is a plain-text mail to one recipient.
 type Message struct {
 	To      string
@@ -75,8 +80,14 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	envelope.Subject(message.Subject)
 	envelope.SetBodyString(gomail.TypeTextPlain, message.Body)
 	// A failure after delivery, such as that of QUIT, must not make the caller send the mail again.
-	if err := s.client.DialAndSendWithContext(ctx, envelope); err != nil && !envelope.IsDelivered() {
-		return errors.New(strings.ReplaceAll(err.Error(), message.To, "recipient"))
+	err := s.client.DialAndSendWithContext(ctx, envelope)
+	if err == nil || envelope.IsDelivered() {
+		return nil
 	}
-	return nil
+	redactedErr := errors.New(strings.ReplaceAll(err.Error(), message.To, "recipient"))
+	sendError, isSendError := errors.AsType[*gomail.SendError](err)
+	if isSendError && sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= minPermanentReplyCode {
+		return fmt.Errorf("%w: %w", ErrRecipientRejected, redactedErr)
+	}
+	return redactedErr
 }

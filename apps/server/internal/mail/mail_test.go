@@ -19,6 +19,7 @@ import (
 const (
 	recipient        = "meera@sankalp.example"
 	unknownRecipient = "unknown@sankalp.example"
+	busyRecipient    = "busy@sankalp.example"
 )
 
 // inboxSession is an SMTP session that sends the data of each mail to its channel.
@@ -31,6 +32,9 @@ func (inboxSession) Logout() error                        { return nil }
 func (inboxSession) Rcpt(to string, _ *smtp.RcptOptions) error {
 	if to == unknownRecipient {
 		return &smtp.SMTPError{Code: 550, Message: "no such user <" + to + ">"}
+	}
+	if to == busyRecipient {
+		return &smtp.SMTPError{Code: 450, Message: "mailbox busy"}
 	}
 	return nil
 }
@@ -98,4 +102,19 @@ func TestSend_ToRefusedRecipient_OmitsAddressFromError(t *testing.T) {
 		require.Error(t, err)
 		assert.NotContains(t, err.Error(), address)
 	}
+}
+
+func TestSend_WithPermanentRefusal_ReturnsErrRecipientRejected(t *testing.T) {
+	sender, _ := startServer(t, false)
+
+	assert.ErrorIs(t, sender.Send(t.Context(), mail.Message{To: unknownRecipient}), mail.ErrRecipientRejected)
+}
+
+func TestSend_WithTemporaryRefusal_ReturnsAnotherError(t *testing.T) {
+	sender, _ := startServer(t, false)
+
+	err := sender.Send(t.Context(), mail.Message{To: busyRecipient})
+
+	require.Error(t, err)
+	assert.NotErrorIs(t, err, mail.ErrRecipientRejected)
 }

@@ -53,7 +53,7 @@ func (s *Store) listMembers(classID uuid.UUID) []model.ClassMember {
 	return members
 }
 
-func (s *Store) withMemberCount(class classroom.Class) classroom.Class {
+func (s *Store) attachMemberCount(class classroom.Class) classroom.Class {
 	class.MemberCount = len(s.listMembers(class.ID))
 	return class
 }
@@ -112,7 +112,7 @@ func (s *Store) UpdateClassName(_ context.Context, classID uuid.UUID, name strin
 func (s *Store) GetClass(_ context.Context, classID uuid.UUID) (classroom.Class, error) {
 	defer s.lock()()
 	if class, exists := s.findClass(classID); exists {
-		return s.withMemberCount(*class), nil
+		return s.attachMemberCount(*class), nil
 	}
 	return classroom.Class{}, apperror.NotFound("class", classID)
 }
@@ -130,7 +130,7 @@ func (s *Store) ListClasses(_ context.Context, teacherID uuid.UUID) ([]model.Sch
 	classes := []model.SchoolClass{}
 	for _, class := range s.classes {
 		if class.TeacherID == teacherID {
-			classes = append(classes, s.withMemberCount(*class).SchoolClass)
+			classes = append(classes, s.attachMemberCount(*class).SchoolClass)
 		}
 	}
 	return classes, nil

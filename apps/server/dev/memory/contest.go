@@ -99,7 +99,7 @@ func (s *Store) CloseContest(_ context.Context, contestID uuid.UUID, closedAt ti
 		return nil
 	}
 	row.ClosedAt, row.isSummaryDue, row.finalRankByResult = &closedAt, row.ClassID != nil, map[entryResult]int{}
-	// Going backward leaves equal results with the rank of the first.
+	// Reverse iteration gives equal results the rank of the lowest index.
 	for index, entrant := range slices.Backward(s.listEntrants(contestID)) {
 		row.finalRankByResult[entryResult{entrant.Score, entrant.DurationMs}] = index + 1
 	}

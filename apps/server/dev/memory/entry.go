@@ -30,7 +30,7 @@ func (r *childRow) findEntry(roundID uuid.UUID) (entryRow, bool) {
 	return findFirst(r.entries, func(entry entryRow) bool { return entry.roundID == roundID })
 }
 
-func (s *Store) withFinalRank(entry contest.Entry) contest.Entry {
+func (s *Store) attachFinalRank(entry contest.Entry) contest.Entry {
 	if rank, isRanked := s.contests[entry.ContestID].finalRankByResult[entryResult{entry.Score, entry.DurationMs}]; isRanked {
 		entry.FinalRank = &rank
 	}
@@ -41,7 +41,7 @@ func (s *Store) listEntrants(contestID uuid.UUID) []contest.Entrant {
 	entrants := []contest.Entrant{}
 	for _, row := range s.children {
 		if entry, hasEntered := findFirst(row.entries, func(entry entryRow) bool { return entry.ContestID == contestID }); hasEntered {
-			entrants = append(entrants, contest.Entrant{Entry: s.withFinalRank(entry.Entry), Avatar: row.Avatar, ClassNumber: entry.classNumber})
+			entrants = append(entrants, contest.Entrant{Entry: s.attachFinalRank(entry.Entry), Avatar: row.Avatar, ClassNumber: entry.classNumber})
 		}
 	}
 	slices.SortFunc(entrants, func(a, b contest.Entrant) int {
@@ -61,7 +61,7 @@ func (s *Store) listCertificates(row *childRow) []certificate.Record {
 			ID: entry.certificateID, ChildID: row.ID, ContestID: entry.ContestID, IssuedAt: entry.SubmittedAt,
 			Inscription: certificate.Inscription{
 				ChildName: row.DisplayName, ClassNumber: entry.classNumber, Stage: yearly.Stage,
-				ContestDate: yearly.Date.Time, Rank: s.withFinalRank(entry.Entry).FinalRank,
+				ContestDate: yearly.Date.Time, Rank: s.attachFinalRank(entry.Entry).FinalRank,
 			},
 		})
 	}
@@ -126,7 +126,7 @@ func (s *Store) GetEntry(_ context.Context, parentID, childID, roundID uuid.UUID
 	defer s.lock()()
 	row := s.getChildRowOrEmpty(childID)
 	if entry, exists := row.findEntry(roundID); exists && row.parentID == parentID {
-		return s.withFinalRank(entry.Entry), nil
+		return s.attachFinalRank(entry.Entry), nil
 	}
 	return contest.Entry{}, apperror.NotFound("entry of child", childID)
 }

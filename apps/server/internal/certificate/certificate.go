@@ -17,7 +17,7 @@ import (
 )
 
 const (
-	// A rendering takes a whole core, so the others wait for their turn.
+	// Rendering is CPU-bound, so further requests block on a semaphore.
 	maxConcurrentRenderCount = 2
 	revisionByteCount        = 6
 )

@@ -52,7 +52,7 @@ type Store interface {
 	ListClassMembers(ctx context.Context, classID uuid.UUID) ([]model.ClassMember, error)
 	ListJoinedClasses(ctx context.Context, childID uuid.UUID) ([]model.JoinedClass, error)
 
-	// InsertFailedJoin also forgets the user's failures up to expiredUntil.
+	// InsertFailedJoin also deletes the user's failures up to expiredUntil.
 	InsertFailedJoin(ctx context.Context, userID uuid.UUID, failedAt, expiredUntil time.Time) error
 	CountFailedJoins(ctx context.Context, userID uuid.UUID, after time.Time) (int, error)
 }

@@ -146,11 +146,11 @@ func TestSubmitEntry_Simultaneously_StoresAndAcknowledgesOne(t *testing.T) {
 
 func TestSubmitEntry_ChildOfAnotherFamily_IsNotFound(t *testing.T) {
 	contesttest.ForEachStore(t, func(t *testing.T, f *contesttest.Fixture) {
-		asha, intruder, monthly := f.CreateStudent("Asha"), f.CreateStudent("Kabir"), f.OpenMonthly()
+		asha, otherStudent, monthly := f.CreateStudent("Asha"), f.CreateStudent("Kabir"), f.OpenMonthly()
 		f.Start(monthly, asha)
-		intruder.ChildID = asha.ChildID
+		otherStudent.ChildID = asha.ChildID
 
-		_, err := f.Submit(monthly, intruder, 0, 60_000)
+		_, err := f.Submit(monthly, otherStudent, 0, 60_000)
 
 		apptest.RequireCode(t, err, model.ProblemCodeNotFound)
 		assert.Empty(t, f.ListEntries(asha))

@@ -34,7 +34,7 @@ func (s *Service) ScheduleNationalContest(ctx context.Context, input model.Natio
 		return model.Contest{}, apperror.New(model.ProblemCodeContestAlreadyScheduled, "stage %s has a %s contest on %s", input.Stage, input.Kind, date)
 	}
 	if !input.EndsAt.After(now) || input.StartsAt.After(now.Add(maxNationalLeadTime)) {
-		return model.Contest{}, apperror.Invalid("the contest must end in the future and start within %d days", maxNationalLeadTime/day)
+		return model.Contest{}, apperror.Invalid("endsAt must be in the future, and startsAt at most %d days ahead", maxNationalLeadTime/day)
 	}
 	if err := checkNationalWindow(input.StartsAt, input.EndsAt); err != nil {
 		return model.Contest{}, err

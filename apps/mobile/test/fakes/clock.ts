@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/services';
 
-/** Stands still until a test moves it. It starts on Monday 11 January 2027, 09:00 in India. */
+/** Advances only when a test changes it. It starts on Monday 11 January 2027, 09:00 in India. */
 export class FakeClock implements Clock {
   private timeMs = Date.parse('2027-01-11T09:00:00+05:30');
   private utcOffsetMinutes = 330;

@@ -25,7 +25,7 @@ export * from './sockets';
 export * from './speechRecognizer';
 export * from './views';
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   clock: FakeClock;
   database: SqlJsDatabase;
   tokenStore: FakeTokenStore;

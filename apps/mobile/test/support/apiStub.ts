@@ -4,14 +4,20 @@ export function buildProblem(status, code, fields = {}) {
 
 /**
  * A `fetch` for screen tests. `routes` maps "METHOD /path" to a JSON body, or to a function of the
- * request body that returns one or a Response. Any other request gets a 503.
+ * request body and the request that returns one or a Response; undefined is a 204. Built media
+ * files are served too, and any other request gets a 503.
  */
 export function createApiStub(routes) {
   return async (request) => {
-    const route = routes[`${request.method} ${new URL(request.url).pathname}`];
-    if (!route) return buildProblem(503, 'unavailable');
+    const { pathname } = new URL(request.url);
+    const route = routes[`${request.method} ${pathname}`];
+    if (!route) {
+      const isMedia = pathname.startsWith('/media/');
+      return isMedia ? new Response(pathname) : buildProblem(503, 'unavailable');
+    }
     const text = await request.text();
-    const reply = typeof route === 'function' ? route(text ? JSON.parse(text) : undefined) : route;
+    const body = text ? JSON.parse(text) : undefined;
+    const reply = typeof route === 'function' ? await route(body, request) : route;
     if (reply === undefined) return new Response(null, { status: 204 });
     return reply instanceof Response ? reply : Response.json(reply);
   };

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getMediaFileName } from '../../src/domain/media';
 import { selectLessonProgress, selectPoints } from '../../src/store/selectors/progress';
 import { openProfile, renderApp } from '../renderApp';
+import { createApiStub } from './apiStub';
 import { buildLesson, buildProgress } from './builders';
 
 export async function pressButton(user, name) {
@@ -49,9 +50,5 @@ export async function renderLesson({
 
 /** A `fetch` that serves `lesson` and every built media file. */
 export function createLessonServer(lesson = buildLesson()) {
-  return async (request) => {
-    const { pathname } = new URL(request.url);
-    if (pathname === `/lessons/${lesson.id}`) return Response.json(lesson);
-    return new Response(pathname, { status: pathname.startsWith('/media/') ? 200 : 500 });
-  };
+  return createApiStub({ [`GET /lessons/${lesson.id}`]: lesson });
 }

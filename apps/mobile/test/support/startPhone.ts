@@ -17,12 +17,12 @@ export async function startPhone(services) {
 /** Resolves once `selector` returns a truthy value. */
 export function waitForState({ store }, selector) {
   return new Promise((resolve) => {
-    const check = () => {
+    const checkState = () => {
       if (!selector(store.getState())) return;
       unsubscribe();
       resolve();
     };
-    const unsubscribe = store.subscribe(check);
-    check();
+    const unsubscribe = store.subscribe(checkState);
+    checkState();
   });
 }

@@ -101,7 +101,7 @@ test('after 40 s away the question is unanswered and earlier answers are kept', 
   expect(select(selectContestAttempt, 'child-1', buildDailyContest().id).answers).toEqual([1, -1]);
 });
 
-test('a question that times out on screen gives way to the next', async () => {
+test('a question that times out on screen is replaced by the next', async () => {
   const { services } = await renderSecondQuestion();
 
   services.clock.advanceTime(20_000);

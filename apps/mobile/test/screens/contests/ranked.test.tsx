@@ -79,7 +79,7 @@ test('each class shows its own contest', async () => {
   expect(screen.getByText('Saturday 16 January')).toBeOnTheScreen();
 });
 
-test('the countdown follows the server clock, and gives way to Enter', async () => {
+test('the countdown is replaced by Enter at the start time on the server clock', async () => {
   const { services } = await renderContests({
     syncState: [{ serverOffsetMs: 600_000, progressCursor: '0.0', homeTaskCursor: '0.0' }],
     contestSchedules: [buildSchedule([buildContest({ startsAt: addMinutes(12) })])],

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openProfile, passParentGate, renderApp } from '../../renderApp';
+import { createApiStub } from '../../support/apiStub';
 import {
   buildHomeTask,
   buildLesson,
@@ -7,7 +8,6 @@ import {
   buildProgress,
   NOW,
 } from '../../support/builders';
-import { createStubFetch } from '../../support/stubApi';
 
 const twoLessons = [
   buildLessonSummary(),
@@ -79,7 +79,7 @@ test('Learn asks for a connection if the lessons have never arrived', async () =
 });
 
 test('Learn offers to try again if the server fails before the lessons arrive', async () => {
-  await renderLearn({ manifests: [] }, { fetch: createStubFetch({}) });
+  await renderLearn({ manifests: [] }, { fetch: createApiStub({}) });
 
   expect(await screen.findByText('Lessons did not load')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();

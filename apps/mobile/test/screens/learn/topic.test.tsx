@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { openProfile, renderApp } from '../../renderApp';
+import { createApiStub } from '../../support/apiStub';
 import { buildLesson, buildLessonSummary } from '../../support/builders';
-import { createStubFetch, respondWithJson } from '../../support/stubApi';
 
 const secondLesson = buildLesson({ id: 'lesson-2', order: 2, titleEn: 'The thirsty crow' });
-const lessonResponders = {
-  'GET /lessons/lesson-1': respondWithJson(buildLesson()),
-  'GET /lessons/lesson-2': respondWithJson(secondLesson),
+const lessonRoutes = {
+  'GET /lessons/lesson-1': buildLesson(),
+  'GET /lessons/lesson-2': secondLesson,
 };
 
-async function renderTopic(records = {}, responders = lessonResponders) {
-  const app = await renderApp(records, { fetch: createStubFetch(responders) });
+async function renderTopic(records = {}, routes = lessonRoutes) {
+  const app = await renderApp(records, { fetch: createApiStub(routes) });
   await openProfile(app.user);
   await app.user.press(screen.getByRole('button', { name: /^Topic 1, / }));
   return app;
@@ -39,7 +39,7 @@ test('"Download all" downloads every lesson and then disappears', async () => {
 });
 
 test('tapping the ring cancels a download', async () => {
-  const waitForAbort = ({ signal }) =>
+  const waitForAbort = (_body, { signal }) =>
     new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
   const { user } = await renderTopic({}, { 'GET /lessons/lesson-1': waitForAbort });
   await user.press(screen.getByRole('button', { name: 'Download “The broken pot”' }));

@@ -67,11 +67,15 @@ test('a screen reader moves the position by ten seconds', async () => {
   expect(audioPlayer.currentPlayback.options.startSeconds).toBe(14);
 });
 
-test('switching to Hindi offline replaces the text, the audio, the topics and the task', async () => {
-  const { user, lesson, audioPlayer, getUri } = await renderPlayingStory({
-    records: { homeTasks: [buildHomeTask()] },
+function renderOfflineStory(records = {}) {
+  return renderPlayingStory({
+    records,
     prepare: ({ connectivity }) => act(() => connectivity.setConnection('none')),
   });
+}
+
+test('switching to Hindi offline replaces the text and the audio of the story', async () => {
+  const { user, lesson, audioPlayer, getUri } = await renderOfflineStory();
 
   await pressButton(user, 'Switch to Hindi');
 
@@ -80,7 +84,14 @@ test('switching to Hindi offline replaces the text, the audio, the topics and th
     { uri: getUri(lesson.storyAudioEn), state: 'stopped' },
     { uri: getUri(lesson.storyAudioHi), state: 'playing', positionSeconds: 0 },
   ]);
+});
+
+test('switching to Hindi offline in a story also changes the topics and the task', async () => {
+  const { user, lesson } = await renderOfflineStory({ homeTasks: [buildHomeTask()] });
+
+  await pressButton(user, 'Switch to Hindi');
   await pressButton(user, 'बंद करें');
+
   expect(await screen.findByText('विषय 2')).toBeOnTheScreen();
   expect(screen.getByText(lesson.practiceHi)).toBeOnTheScreen();
 });

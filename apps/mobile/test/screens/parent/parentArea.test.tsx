@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectPendingHomeTasks, selectPoints } from '../../../src/store/selectors/progress';
 import { passParentGate, renderApp } from '../../renderApp';
+import { createApiStub } from '../../support/apiStub';
 import { buildChild, buildConfirmedTask, buildHomeTask, NOW } from '../../support/builders';
-import { createStubFetch, respondWithJson } from '../../support/stubApi';
 
 const kabir = buildChild({ id: 'child-2', displayName: 'Kabir' });
 const joinedClass = { id: 'class-1', name: '5 B', classNumber: 5 };
@@ -102,8 +102,8 @@ test('leaving the app locks the gate again', async () => {
 
 test('leaving a class removes it from the list', async () => {
   let classes = [joinedClass];
-  const fetch = createStubFetch({
-    'GET /contests': () => respondWithJson({ contests: [], classes, serverTime: NOW })(),
+  const fetch = createApiStub({
+    'GET /contests': () => ({ contests: [], classes, serverTime: NOW }),
     'DELETE /classes/class-1/members/child-1': () => {
       classes = [];
       return new Response(null, { status: 204 });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openProfile, passParentGate, renderApp } from '../../renderApp';
+import { createApiStub } from '../../support/apiStub';
 import { buildConfirmedTask, buildQuestion, buildTopics, NOW, TODAY } from '../../support/builders';
-import { createStubFetch, respondWithJson } from '../../support/stubApi';
 
 const CERTIFICATE_FILE_NAME = 'certificate-1-a.png';
 const certificate = {
@@ -15,8 +15,8 @@ const certificate = {
   revision: 'a',
   fileUrl: '/media/certificate',
 };
-const certificateFetch = createStubFetch({
-  'GET /certificates': respondWithJson({ certificates: [certificate] }),
+const certificateFetch = createApiStub({
+  'GET /certificates': { certificates: [certificate] },
 });
 const bookletRecords = { booklets: [{ stage: 'bal', questions: [buildQuestion()] }] };
 
@@ -61,11 +61,11 @@ test('a booklet question shows its answer on a tap, while offline', async () => 
 
 test('the booklet of another stage is fetched on demand', async () => {
   const { user } = await renderBooklet(
-    createStubFetch({
-      'GET /lessons': respondWithJson({ revision: 2, urlsExpireAt: NOW, lessons: [] }),
-      'GET /topics': respondWithJson({ topics: buildTopics() }),
-      'GET /cards': respondWithJson({ cards: [] }),
-      'GET /booklet': respondWithJson({ questions: [buildQuestion(1, { topicId: 3 })] }),
+    createApiStub({
+      'GET /lessons': { revision: 2, urlsExpireAt: NOW, lessons: [] },
+      'GET /topics': { topics: buildTopics() },
+      'GET /cards': { cards: [] },
+      'GET /booklet': { questions: [buildQuestion(1, { topicId: 3 })] },
     }),
   );
 

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_PREFERENCES, selectPreferences } from '../../../src/store/selectors/session';
 import { createHomeTask } from '../../../src/store/thunks/progress';
 import { openProfile, passParentGate, renderApp } from '../../renderApp';
+import { createApiStub } from '../../support/apiStub';
 import { buildAccount, buildLesson } from '../../support/builders';
-import { createStubFetch } from '../../support/stubApi';
 
 const reminderRecords = { preferences: [{ ...DEFAULT_PREFERENCES, isReminderEnabled: true }] };
 
@@ -136,7 +136,7 @@ test('signing out warns about unsent changes', async () => {
 });
 
 test('deleting the account returns to Welcome', async () => {
-  const fetch = createStubFetch({ 'DELETE /me': () => new Response(null, { status: 204 }) });
+  const fetch = createApiStub({ 'DELETE /me': () => new Response(null, { status: 204 }) });
   const { user } = await renderSettings({}, { fetch });
 
   await pressGatedButton(user, 'Delete account');

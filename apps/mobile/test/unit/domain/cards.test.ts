@@ -44,7 +44,7 @@ test('a topic without lessons unlocks nothing', () => {
   expect(isUnlocked('topic:2', { lessons, homeTasks: [taskA, taskB] })).toBe(false);
 });
 
-test('an unpublished lesson does not hold back its topic', () => {
+test('an unpublished lesson does not block the card of its topic', () => {
   const withUnpublished = [lessons[0], { ...lessons[1], isPublished: false }];
 
   expect(isUnlocked('topic:1', { lessons: withUnpublished, homeTasks: [taskA] })).toBe(true);

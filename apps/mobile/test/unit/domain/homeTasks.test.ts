@@ -1,8 +1,9 @@
 import { computeHomeTaskStatuses } from '../../../src/domain/homeTasks';
 import { buildConfirmedTask, buildHomeTask } from '../../support/builders';
 
-const computeOn = (date, tasks) => computeHomeTaskStatuses(tasks, { date, utcOffsetMinutes: 330 });
-const listStatuses = (date, tasks) => computeOn(date, tasks).map(({ status }) => status);
+const computeStatuses = (date, tasks) =>
+  computeHomeTaskStatuses(tasks, { date, utcOffsetMinutes: 330 });
+const listStatuses = (date, tasks) => computeStatuses(date, tasks).map(({ status }) => status);
 
 test.each([
   ['2027-01-10', 'pending', 7],
@@ -10,7 +11,7 @@ test.each([
   ['2027-01-17', 'pending', 1],
   ['2027-01-18', 'expired', 0],
 ])('on %s a task of 11 January is %s with %i days left', (date, status, remainingDays) => {
-  expect(computeOn(date, [buildHomeTask()])).toMatchObject([{ status, remainingDays }]);
+  expect(computeStatuses(date, [buildHomeTask()])).toMatchObject([{ status, remainingDays }]);
 });
 
 test('a confirmed task never expires', () => {

@@ -22,7 +22,7 @@ test.each([
   expect(computeFromOffsets(dayOffsets).streakDays).toBe(expectedDays);
 });
 
-test('the longest streak remembers a run that has ended', () => {
+test('the longest streak includes a run that has ended', () => {
   expect(computeFromOffsets([-9, -8, -7, 0]).longestStreakDays).toBe(3);
 });
 

@@ -5,7 +5,7 @@ import { computeFileHash, computeHash, readYamlFile } from './files';
 import type { Issue } from './issues';
 
 /** `recorded` is any file that the generators did not write. They never change or delete one. */
-export type FileStatus = 'missing' | 'recorded' | 'stale' | 'current';
+type FileStatus = 'missing' | 'recorded' | 'stale' | 'current';
 
 /** A media file and its WebVTT file, which are generated together from one input. */
 export interface MediaTarget {

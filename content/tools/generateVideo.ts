@@ -4,7 +4,7 @@ import { listLessonSlugs, loadLesson } from './curriculum/loader';
 import { LANGUAGES, STAGES, type Stage } from './curriculum/schema';
 import { parseGeneratorArguments } from './generatorArguments';
 import { convertErrorToIssues, reportIssues, type Issue } from './issues';
-import { MediaDirectory } from './MediaDirectory';
+import { MediaDirectory, type GeneratedMedia } from './MediaDirectory';
 import { CONTENT_DIRECTORY } from './paths';
 import { selectByPrefix } from './selection';
 import { encodeVideo } from './video/encoding';
@@ -25,8 +25,9 @@ async function updateVideos({ stage, name }: { stage: Stage; name: string }): Pr
     const file = `${lesson.directory}/${names.mediaName}`;
     try {
       const target = createVideoTarget(lesson, shots, media, language);
-      const encode = () => encodeVideo(lesson.data.story[language], shots, media, language);
-      if (await media.updateTarget(target, encode)) console.log(file);
+      const encodeTarget = (): Promise<GeneratedMedia> =>
+        encodeVideo(lesson.data.story[language], shots, media, language);
+      if (await media.updateTarget(target, encodeTarget)) console.log(file);
     } catch (error) {
       issues.push(...convertErrorToIssues(error, { file }));
     }

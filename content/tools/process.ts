@@ -7,7 +7,10 @@ import { promisify } from 'node:util';
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 /** Rejects if `command` is not installed or exits with a non-zero status. */
-export const runCommand = (command: string, args: string[]) =>
+export const runCommand = (
+  command: string,
+  args: string[],
+): Promise<{ stdout: string; stderr: string }> =>
   promisify(execFile)(command, args, { maxBuffer: MAX_OUTPUT_BYTES });
 
 /** Runs ffmpeg with output that has no metadata, so that equal input gives equal bytes. */

@@ -51,11 +51,17 @@ function createPath(outline: string): object {
     .split(/[MC]/)
     .slice(1)
     .map((command) => command.trim().split(' ').map(Number));
-  const v = [start, ...curves.map((curve) => curve.slice(4))];
-  const getTangent = ([x, y]: number[], index: number) => [x - v[index][0], y - v[index][1]];
-  const i = [[0, 0], ...curves.map((curve, index) => getTangent(curve.slice(2), index + 1))];
-  const o = [...curves.map(getTangent), [0, 0]];
-  return { ty: 'sh', ks: createConstant({ c: true, v, i, o }) };
+  const vertices = [start, ...curves.map((curve) => curve.slice(4))];
+  const getTangent = ([x, y]: number[], index: number): number[] => [
+    x - vertices[index][0],
+    y - vertices[index][1],
+  ];
+  const inTangents = [
+    [0, 0],
+    ...curves.map((curve, index) => getTangent(curve.slice(2), index + 1)),
+  ];
+  const outTangents = [...curves.map(getTangent), [0, 0]];
+  return { ty: 'sh', ks: createConstant({ c: true, v: vertices, i: inTangents, o: outTangents }) };
 }
 
 function createEllipse(x: number, y: number, radiusX: number, radiusY = radiusX): object {

@@ -1,4 +1,4 @@
-export interface TimedWord {
+interface TimedWord {
   text: string;
   startSeconds: number;
 }

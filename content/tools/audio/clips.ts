@@ -25,7 +25,7 @@ export type SpeechPlan =
   | { voice: 'english'; utterances: EnglishUtterance[] }
   | { voice: 'diphone'; utterances: DiphoneUtterance[] };
 
-export type PlannedClip = Clip & MediaTarget & { plan: SpeechPlan };
+type PlannedClip = Clip & MediaTarget & { plan: SpeechPlan };
 
 /** The prompt and each option are paragraphs, so that a long pause separates them. */
 const listQuestionClips = (questions: Question[], file: string, listField: string): Clip[] =>

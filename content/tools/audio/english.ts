@@ -4,7 +4,7 @@ import { parseDevanagari } from './devanagari';
 import type { Lexicon } from './lexicons';
 import { parseTable } from './table';
 
-export interface EnglishToken {
+interface EnglishToken {
   /** ASCII letters and digits, followed by at most one punctuation mark. */
   text: string;
   /** A lexicon entry for the token, without its possessive ending. */

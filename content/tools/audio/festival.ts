@@ -56,7 +56,10 @@ const ENGLISH_PRELUDE = `
     utterance))`;
 
 /** Evaluates `prelude`, then each utterance expression, in one Festival process. */
-function runFestival(prelude: string, expressions: string[]) {
+function runFestival(
+  prelude: string,
+  expressions: string[],
+): Promise<{ stdout: string; waveforms: Waveform[] }> {
   return withTemporaryDirectory(async (directory) => {
     const wavePaths = expressions.map((_, index) => join(directory, `${index}.wav`));
     const commands = expressions.map(

@@ -20,7 +20,11 @@ const localizedSchema = z.strictObject({ hi: textSchema, en: textSchema });
 const titleSchema = textSchema.max(MAX_TITLE_LENGTH);
 
 /** A field that is required in `stages` and refused in every other stage. */
-function createStageField<Value>(schema: z.ZodType<Value>, stage: Stage, stages: Stage[]) {
+function createStageField<Value>(
+  schema: z.ZodType<Value>,
+  stage: Stage,
+  stages: Stage[],
+): z.ZodOptional<z.ZodType<Value>> {
   const refusal = z.undefined(`is allowed only in ${stages.join(' and ')}`).optional();
   return (stages.includes(stage) ? schema : refusal) as z.ZodOptional<z.ZodType<Value>>;
 }

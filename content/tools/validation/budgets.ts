@@ -2,7 +2,7 @@ import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Issue } from '../issues';
 
-export interface ContentSize {
+interface ContentSize {
   /** The mean size of a lesson directory without its videos. */
   meanLessonBytes: number;
   totalBytes: number;

@@ -8,7 +8,7 @@ const VERSE_FIELD = /^verse\.(devanagari|wordMeanings\[\d+\]\.word)$/;
 /** Provenance, which the app does not show. */
 const HIDDEN_FIELD = /^verse\.(edition|variantNote)$/;
 
-const openFont = (name: string) =>
+const openFont = (name: string): Font =>
   create(readFileSync(join(APP_ASSET_DIRECTORY, 'fonts', name))) as Font;
 
 const textFont = openFont('Mukta-Regular.ttf');

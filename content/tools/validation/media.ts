@@ -14,7 +14,12 @@ import { parseCaptions } from '../webVtt';
 
 type Generator = 'audio' | 'video';
 
-function createIssue(media: MediaDirectory, name: string, problem: string, generator: Generator) {
+function createIssue(
+  media: MediaDirectory,
+  name: string,
+  problem: string,
+  generator: Generator,
+): Issue {
   const message = `${problem}; run "npm run ${generator} -w content"`;
   return { file: `${media.directory}/${name}`, message };
 }
@@ -31,7 +36,7 @@ function checkLeftoverTiming(
   media: MediaDirectory,
   name: string | undefined,
   generator: Generator,
-) {
+): Issue[] {
   if (!name || !media.isGenerated(name)) return [];
   return [
     createIssue(media, name, 'was generated for a file that a recording replaced', generator),
@@ -42,7 +47,7 @@ function checkLeftoverTiming(
 function checkTiming(media: MediaDirectory, { webVttName, language, text, field }: Clip): Issue[] {
   if (!webVttName || !media.isRecorded(webVttName)) return [];
   const file = `${media.directory}/${webVttName}`;
-  const listWords = (value: string) =>
+  const listWords = (value: string): string[] =>
     language === 'sa' ? splitVerseLines(value).flat() : value.trim().split(/\s+/);
   try {
     const captions = parseCaptions(readTextFile(join(media.path, webVttName)));

@@ -15,7 +15,9 @@ const MIN_SHOT_COUNT = 3;
 export const getVideoShots = ({ stage, slug }: Lesson): VideoShot[] | undefined =>
   scenesByStage[stage][slug]?.video;
 
-export const getVideoFileNames = (language: Language) => ({
+export const getVideoFileNames = (
+  language: Language,
+): { mediaName: string; webVttName: string } => ({
   mediaName: `video.${language}.mp4`,
   webVttName: `video.${language}.vtt`,
 });

@@ -47,7 +47,7 @@ export class BrowserAudioPlayer implements AudioPlayer {
 
     let stop = (): void => {};
     const completion = new Promise<'ended' | 'stopped'>((resolve, reject) => {
-      const complete = (state: 'ended' | 'stopped' | 'failed'): void => {
+      const completePlayback = (state: 'ended' | 'stopped' | 'failed'): void => {
         if (record.state !== 'loading' && record.state !== 'playing') return;
         record.state = state;
         clearInterval(positionTimer);
@@ -60,12 +60,15 @@ export class BrowserAudioPlayer implements AudioPlayer {
         if (record.state !== 'loading') return;
         record.state = 'playing';
         if (endSeconds === undefined) return;
-        endTimer = setTimeout(() => complete('ended'), (1000 * (endSeconds - startSeconds)) / rate);
+        endTimer = setTimeout(
+          () => completePlayback('ended'),
+          (1000 * (endSeconds - startSeconds)) / rate,
+        );
       };
-      stop = () => complete('stopped');
-      audio.onended = () => complete('ended');
-      audio.onerror = () => complete('failed');
-      audio.play().then(handleStart, () => complete('failed'));
+      stop = () => completePlayback('stopped');
+      audio.onended = () => completePlayback('ended');
+      audio.onerror = () => completePlayback('failed');
+      audio.play().then(handleStart, () => completePlayback('failed'));
     });
     this.currentPlayback = { completion, stop };
     return this.currentPlayback;

@@ -1,7 +1,7 @@
 import type { Database as Connection, SqlJsStatic } from 'sql.js';
 import type { Database, SqlExecutor, SqlValue } from '../../src/services';
 
-export interface SqlJsDatabaseOptions {
+interface SqlJsDatabaseOptions {
   /** A database file to open. The default is an empty database. */
   bytes?: Uint8Array;
   /** Receives the database file after each write, and delays that write's result until it resolves. */

@@ -1,8 +1,8 @@
 import type { FileTransfer, Services } from '../../src/services';
 
-export type Chunk = Uint8Array<ArrayBuffer>;
+type Chunk = Uint8Array<ArrayBuffer>;
 
-export interface TransferRequest {
+interface TransferRequest {
   fetch: Services['fetch'];
   url: string;
   onProgress(receivedBytes: number): void;

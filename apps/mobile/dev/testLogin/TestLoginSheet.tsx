@@ -8,7 +8,7 @@ interface TestLoginSheetProps {
   onSelect(subject: string | null): void;
 }
 
-/** Takes the place of Apple's sign-in sheet. */
+/** Replaces Apple's sign-in sheet. */
 export function TestLoginSheet({ logins, onSelect }: TestLoginSheetProps): ReactNode {
   const [subject, setSubject] = useState('');
 

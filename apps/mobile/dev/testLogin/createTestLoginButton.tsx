@@ -1,11 +1,11 @@
-import { useState, type ComponentProps } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { RequestCredential, Services } from '../../src/services';
 import { SignInPressable } from '../../src/services/native/SignInPressable';
 import { createTestCredential, listTestLogins, type Network } from './testLoginApi';
 import { TestLoginSheet } from './TestLoginSheet';
 
 export function createTestLoginButton(network: Network): Services['SignInButton'] {
-  return function TestLoginButton({ label, isBusy, onPress }) {
+  return function TestLoginButton({ label, isBusy, onPress }): ReactElement {
     const [sheetProps, setSheetProps] = useState<ComponentProps<typeof TestLoginSheet>>();
 
     const requestCredential: RequestCredential = async (nonce) => {

@@ -11,7 +11,7 @@ export interface TestAccount {
   http: Client<paths>;
 }
 
-export interface ContestInput {
+interface ContestInput {
   kind: 'monthly' | 'yearly';
   stage: Schemas['Stage'];
   startsAt: Date;

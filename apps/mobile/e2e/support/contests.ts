@@ -19,7 +19,7 @@ export async function createStudent(
   return { parent, child: await createChild(parent, overrides) };
 }
 
-export function getIndiaDate(dayOffset = 0): string {
+function getIndiaDate(dayOffset = 0): string {
   return addDays(toLocalDate(Date.now(), CONTEST_UTC_OFFSET_MINUTES), dayOffset);
 }
 

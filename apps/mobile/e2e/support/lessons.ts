@@ -51,7 +51,7 @@ export async function waitForStep(page: Page, step: number): Promise<void> {
   await expect(page.getByRole('progressbar', { name: `Step ${step} of 5` })).toBeVisible();
 }
 
-/** Presses the main button of each step from `startStep` on, and resolves on the way to step 5. */
+/** Presses the main button of each step from `startStep` on, without waiting for step 5. */
 export async function advanceToStep(page: Page, targetStep: number, startStep = 1): Promise<void> {
   for (let step = startStep; step < targetStep; step++) {
     await waitForStep(page, step);

@@ -10,7 +10,7 @@ import { ApiProxy } from './apiProxy';
 // The first request makes Metro build the whole bundle.
 const LAUNCH_TIMEOUT_MS = 110_000;
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   contents: Buffer;
 }

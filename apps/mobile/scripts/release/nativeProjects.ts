@@ -13,16 +13,22 @@ function hasNativeCode(packageName: string, platform: Platform): boolean {
   return sourceDirectoryNames.some((name) => existsSync(path.join(packageDirectory, name)));
 }
 
+function runAutolinking<Output>(command: string, platformName: string): Output {
+  return JSON.parse(
+    runNodeScript('expo/bin/autolinking', [command, '--platform', platformName, '--json']),
+  );
+}
+
 /** Runs the two commands that Gradle and CocoaPods use to find native libraries. */
 export function checkAutolinking(platform: Platform): string {
-  const runAutolinking = (command: string, platformName: string) =>
-    JSON.parse(
-      runNodeScript('expo/bin/autolinking', [command, '--platform', platformName, '--json']),
-    );
-  const { modules } = runAutolinking('resolve', platform === 'ios' ? 'apple' : platform);
-  const linkedNames = new Set<string>([
-    ...Object.keys(runAutolinking('react-native-config', platform).dependencies),
-    ...modules.map((module: { packageName: string }) => module.packageName),
+  const { modules } = runAutolinking<{ modules: { packageName: string }[] }>(
+    'resolve',
+    platform === 'ios' ? 'apple' : platform,
+  );
+  const config = runAutolinking<{ dependencies: object }>('react-native-config', platform);
+  const linkedNames = new Set([
+    ...Object.keys(config.dependencies),
+    ...modules.map(({ packageName }) => packageName),
   ]);
 
   const unlinkedNames = Object.keys(dependencies).filter(

@@ -4,9 +4,9 @@ import { getErrorCode, HttpError } from './errors';
 import type { paths } from './schema.gen';
 import { Transport, type HttpRequest } from './transport';
 
-export type HttpClient = Client<paths>;
+type HttpClient = Client<paths>;
 
-export interface ApiResult<Data> {
+interface ApiResult<Data> {
   data?: Data;
   error?: unknown;
   response: Response;
@@ -14,7 +14,7 @@ export interface ApiResult<Data> {
 
 export type ApiCall<Data> = (http: HttpClient) => Promise<ApiResult<Data>>;
 
-export interface ApiListener {
+interface ApiListener {
   onReachabilityChanged(isReachable: boolean): void;
   onAuthExpired(): void;
   onAccountDeleted(): void;

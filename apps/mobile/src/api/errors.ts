@@ -27,7 +27,7 @@ function isProblem(body: unknown): body is Problem {
   return typeof body === 'object' && body !== null && 'code' in body && 'status' in body;
 }
 
-/** The problem with which the server rejected a request for good, if `error` is such a refusal. */
+/** The problem with which the server permanently rejected a request, if `error` is such a refusal. */
 export function getRefusal(error: unknown): Problem | undefined {
   if (!(error instanceof HttpError)) return undefined;
   const isRetryable = error.status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(error.status);

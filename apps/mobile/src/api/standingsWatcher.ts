@@ -12,7 +12,7 @@ export interface StandingsQuery {
   childId?: string;
 }
 
-export interface StandingsListener {
+interface StandingsListener {
   onStandings(standings: Standings): void;
   onLiveChanged(isLive: boolean): void;
   onError(code: ErrorCode): void;

@@ -28,10 +28,10 @@ export class Transport {
 
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    const cancel = (): void => this.cancelRequest(controller);
+    const handleAbort = (): void => this.cancelRequest(controller);
     this.controllers.add(controller);
-    signal?.addEventListener('abort', cancel);
-    if (signal?.aborted) cancel();
+    signal?.addEventListener('abort', handleAbort);
+    if (signal?.aborted) handleAbort();
     try {
       const request = new Request(url, { method, headers, body, signal: controller.signal });
       const response = await this.fetch(request);
@@ -44,7 +44,7 @@ export class Transport {
       throw new NetworkError(`${method} request received no response`, { cause });
     } finally {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', cancel);
+      signal?.removeEventListener('abort', handleAbort);
       this.controllers.delete(controller);
     }
   }

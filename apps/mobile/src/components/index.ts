@@ -43,7 +43,7 @@ export * from './navigation/StepIndicator';
 export * from './navigation/TabBar';
 export * from './navigation/TitleBar';
 export * from './questions/AnswerOption';
-export { getGradedOptionState, type OptionState } from './questions/optionState';
+export { getGradedOptionState } from './questions/optionState';
 export * from './questions/PictureOption';
 export * from './questions/StandingItem';
 export * from './rewards/Confetti';

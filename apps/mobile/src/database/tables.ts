@@ -48,7 +48,7 @@ export interface RecordTypes {
 
 export type TableName = keyof RecordTypes;
 
-export interface TableDefinition<Row> {
+interface TableDefinition<Row> {
   sqlName: string;
   getKey(record: Row): string;
   /** The child that a record belongs to, or NO_SCOPE. */

@@ -3,13 +3,13 @@ import { computePoints, SAY_IT_PASS_SCORE, type PointSources } from './points';
 import { STAGES } from './stage';
 import type { Card, LessonSummary } from './types';
 
-export type UnlockRule =
+type UnlockRule =
   | { kind: 'level'; level: Level }
   | { kind: 'streak'; dayCount: number }
   | { kind: 'topic'; topicId: number }
   | { kind: 'first-task' | 'first-verse' | 'first-contest' };
 
-export interface CardFacts extends PointSources {
+interface CardFacts extends PointSources {
   longestStreakDays: number;
   lessons: readonly LessonSummary[];
 }

@@ -8,7 +8,7 @@ export const NO_ANSWER = -1;
 // The server gives a daily entry no grace, so the attempt ends early enough to be sent that day.
 const DAILY_SEND_MARGIN_MS = 15_000;
 
-export type AttemptSetup = Pick<
+type AttemptSetup = Pick<
   ContestAttempt,
   'contestId' | 'childId' | 'kind' | 'date' | 'endsAt' | 'utcOffsetMinutes' | 'questions'
 >;

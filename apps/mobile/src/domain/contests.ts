@@ -64,7 +64,7 @@ export function findDailyParticipation(
 }
 
 /** The national contests of one kind and date are one round, whatever their stage. */
-export function findParticipation(
+function findParticipation(
   participations: Participation[],
   contest: Contest,
 ): Participation | undefined {
@@ -103,7 +103,7 @@ export function getContestSeries(
   return { open, next, participation, isRecentlyMissed: hasJustClosed && !participation };
 }
 
-export interface CountdownPart {
+interface CountdownPart {
   unit: 'days' | 'hours' | 'minutes' | 'seconds';
   count: number;
 }

@@ -1,9 +1,9 @@
 import { countDaysBetween, toLocalDate } from './dates';
 import type { HomeTask, LocalDate, LocalDay } from './types';
 
-export const HOME_TASK_LIFETIME_DAYS = 7;
+const HOME_TASK_LIFETIME_DAYS = 7;
 
-export type HomeTaskStatus = 'pending' | 'confirmed' | 'expired';
+type HomeTaskStatus = 'pending' | 'confirmed' | 'expired';
 
 export interface HomeTaskWithStatus extends HomeTask {
   status: HomeTaskStatus;

@@ -8,7 +8,7 @@ export const LEVELS = [
 
 export type Level = (typeof LEVELS)[number];
 
-export interface LevelProgress {
+interface LevelProgress {
   level: Level;
   /** Absent at the highest level. */
   nextLevel?: Level;

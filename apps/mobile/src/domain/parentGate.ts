@@ -1,4 +1,4 @@
-export interface GateSum {
+interface GateSum {
   left: number;
   right: number;
 }

@@ -1,7 +1,7 @@
 import type { ContestEntry, HomeTask, LessonProgress } from './types';
 
 export const POINTS = { homeTask: 10, quiz: 3, sayIt: 2, contest: 5 } as const;
-export const QUIZ_PASS_SCORE = 60;
+const QUIZ_PASS_SCORE = 60;
 export const SAY_IT_PASS_SCORE = 70;
 
 export interface PointSources {

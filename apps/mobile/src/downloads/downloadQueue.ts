@@ -10,7 +10,7 @@ import { RetryRunner } from './retry';
 
 const PARALLEL_LESSON_COUNT = 2;
 
-export interface DownloadContext {
+interface DownloadContext {
   api: ApiClient;
   localData: LocalData;
   mediaStore: MediaStore;
@@ -56,7 +56,7 @@ export class DownloadQueue {
     this.retryRunner.retryOfflineDownloads();
   }
 
-  /** Resolves once the lessons are queued. An urgent lesson starts without waiting its turn. */
+  /** Resolves once the lessons are queued. An urgent lesson bypasses the queue. */
   async downloadLessons(lessonIds: string[], { isUrgent = false } = {}): Promise<void> {
     await this.context.localData.runInTransaction(async (tables) => {
       for (const lessonId of lessonIds) {

@@ -5,7 +5,7 @@ import type { FileStore, StoredFile } from '../services';
 
 export const STALL_TIMEOUT_MS = 20_000;
 
-// The database needs room to record what a child earns.
+// Free space that downloads leave for database writes.
 const RESERVED_BYTES = 10_000_000;
 const PARALLEL_TRANSFER_COUNT = 4;
 
@@ -146,20 +146,20 @@ export class MediaStore {
     onBytes: (receivedBytes: number) => void,
   ): Promise<number> {
     if (signal.aborted) throw new Error(`download of ${partName} was cancelled`);
-    const cancel = (): void => transfer.cancel();
+    const cancelTransfer = (): void => transfer.cancel();
     // Android applies no read timeout to file downloads.
-    let stallTimer = setTimeout(cancel, STALL_TIMEOUT_MS);
+    let stallTimer = setTimeout(cancelTransfer, STALL_TIMEOUT_MS);
     const transfer = this.fileStore.download(this.api.resolveUrl(path), partName, (byteCount) => {
       clearTimeout(stallTimer);
-      stallTimer = setTimeout(cancel, STALL_TIMEOUT_MS);
+      stallTimer = setTimeout(cancelTransfer, STALL_TIMEOUT_MS);
       onBytes(byteCount);
     });
-    signal.addEventListener('abort', cancel);
+    signal.addEventListener('abort', cancelTransfer);
     try {
       return await transfer.completion;
     } finally {
       clearTimeout(stallTimer);
-      signal.removeEventListener('abort', cancel);
+      signal.removeEventListener('abort', cancelTransfer);
     }
   }
 

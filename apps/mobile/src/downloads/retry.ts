@@ -2,7 +2,7 @@ import { NetworkError } from '../api/errors';
 import type { Connectivity } from '../services';
 import { StorageFullError } from './mediaStore';
 
-export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 const OFFLINE_POLL_INTERVAL_MS = 15_000;
 

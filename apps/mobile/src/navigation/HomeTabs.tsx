@@ -19,10 +19,10 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-function createIconRenderer(TabIcon: IconComponent) {
-  return ({ color, size }: { color: string; size: number }): ReactElement => (
-    <TabIcon color={color} size={size} />
-  );
+type IconRenderer = (props: { color: string; size: number }) => ReactElement;
+
+function createIconRenderer(TabIcon: IconComponent): IconRenderer {
+  return ({ color, size }) => <TabIcon color={color} size={size} />;
 }
 
 export function HomeTabs(): ReactElement {

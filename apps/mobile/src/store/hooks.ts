@@ -19,7 +19,7 @@ export function useDependencies(): Dependencies {
   return dependencies;
 }
 
-export type ThunkOutcome<Result> = { isOk: true; result: Result } | { isOk: false };
+type ThunkOutcome<Result> = { isOk: true; result: Result } | { isOk: false };
 
 /** Returns a dispatch function that never rejects: it shows a failure as a translated message. */
 export function useRunThunk(): <Result>(thunk: AppThunk<Result>) => Promise<ThunkOutcome<Result>> {

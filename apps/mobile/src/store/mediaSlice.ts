@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StoredFile } from '../services';
 
-export interface MediaState {
+interface MediaState {
   sizeByFileName: Record<string, number | undefined>;
   percentByLessonId: Record<string, number | undefined>;
 }

@@ -4,7 +4,7 @@ import type { ApiCall } from '../api/apiClient';
 import { getErrorCode, type ErrorCode } from '../api/errors';
 import type { Dependencies } from './dependencies';
 
-export interface QueryError {
+interface QueryError {
   code: ErrorCode;
 }
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface ProfileState {
+interface ProfileState {
   activeChildId: string | null;
   isParentGateOpen: boolean;
 }

@@ -17,7 +17,7 @@ import {
 
 const TIME_CHECK_INTERVAL_MS = 10_000;
 
-export interface StartedRuntime extends Runtime {
+interface StartedRuntime extends Runtime {
   stop(): Promise<void>;
 }
 

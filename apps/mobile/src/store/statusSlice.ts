@@ -4,7 +4,7 @@ import type { LocalDay } from '../domain/types';
 import type { ConnectionState } from '../services';
 import type { CycleResult } from '../sync/syncLoop';
 
-export interface StatusState {
+interface StatusState {
   today: LocalDay;
   connection: ConnectionState;
   /** Whether the last request received a response. */

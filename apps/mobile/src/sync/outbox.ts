@@ -12,10 +12,7 @@ export function getRepository<Name extends SyncedTableName>(
   return (tables as { [Key in SyncedTableName]: Repository<Key> })[table];
 }
 
-export function getChildId<Name extends SyncedTableName>(
-  table: Name,
-  record: RecordTypes[Name],
-): string {
+function getChildId<Name extends SyncedTableName>(table: Name, record: RecordTypes[Name]): string {
   const { getKey, getScope } = TABLES[table];
   return table === 'children' ? getKey(record) : getScope(record);
 }

@@ -2,7 +2,7 @@ import { toLocalDate } from '../domain/dates';
 import type { LocalDay } from '../domain/types';
 import type { Clock } from '../services';
 
-// Smaller differences are network delay, and following them would make timers jump.
+// Smaller differences are network delay, and following them would make timers jitter.
 const OFFSET_TOLERANCE_MS = 1000;
 
 /** The device clock, corrected by the last known offset of the server. */

@@ -15,7 +15,7 @@ export interface CycleResult {
   hasUnsentRows: boolean;
 }
 
-export interface SyncListener {
+interface SyncListener {
   onCycleStarted(): void;
   onCycleEnded(result: CycleResult): void;
   onPulled(): void;

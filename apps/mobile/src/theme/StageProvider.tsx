@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { Stage } from '../domain/types';
 import { scalesByStage, type StageScale } from './tokens';
 
@@ -14,7 +14,10 @@ interface StageProviderProps {
 }
 
 /** Selects the type scale and the touch size of its subtree. */
-export function StageProvider({ stage = DEFAULT_STAGE, children }: StageProviderProps) {
+export function StageProvider({
+  stage = DEFAULT_STAGE,
+  children,
+}: StageProviderProps): ReactElement {
   return <StageContext value={stage}>{children}</StageContext>;
 }
 

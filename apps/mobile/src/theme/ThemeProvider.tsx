@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import {
   colorsByScheme,
@@ -25,7 +25,10 @@ interface ThemeProviderProps {
 }
 
 /** Fills its parent, and sets the CSS variables that the colour classes read. */
-export function ThemeProvider({ scheme: forcedScheme, children }: ThemeProviderProps) {
+export function ThemeProvider({
+  scheme: forcedScheme,
+  children,
+}: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = forcedScheme ?? systemScheme;
   return (

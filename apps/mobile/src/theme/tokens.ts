@@ -97,7 +97,7 @@ export const topicColorsByScheme: Record<ColorScheme, readonly TopicColors[]> = 
   ],
 };
 
-export interface CardFrameColors {
+interface CardFrameColors {
   gradient: string[];
   paper: string;
   ornament: string;
@@ -132,7 +132,7 @@ export const fontFamilies = {
   sanskrit: 'TiroDevaHindi-Regular',
 } as const;
 
-export interface TypeStyle {
+interface TypeStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
@@ -221,7 +221,7 @@ export const scalesByStage: Record<Stage, StageScale> = {
   tarun: secondaryScale,
 };
 
-/** The limit for text in bars and badges, which have no room to wrap. Other text scales freely. */
+/** The limit for text in bars and badges, which cannot wrap. Other text scales freely. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 /** Layouts change below this width, which only the smallest phones have. */

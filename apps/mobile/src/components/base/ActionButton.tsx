@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useShadows, useStageScale, useThemeColors, type ColorToken } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -41,7 +42,7 @@ export function ActionButton({
   isBusy = false,
   accessibilityLabel = label,
   className = '',
-}: ActionButtonProps) {
+}: ActionButtonProps): ReactElement {
   const { buttonHeight, minTouchSize, iconSize } = useStageScale();
   const colors = useThemeColors();
   const shadows = useShadows();

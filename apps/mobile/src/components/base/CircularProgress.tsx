@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
@@ -28,7 +28,7 @@ export function CircularProgress({
   strokeColor,
   trackColor,
   children,
-}: CircularProgressProps) {
+}: CircularProgressProps): ReactElement {
   const colors = useThemeColors();
   const center = size / 2;
   const radius = center - strokeWidth / 2;

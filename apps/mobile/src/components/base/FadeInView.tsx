@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -26,7 +26,7 @@ export function FadeInView({
   offsetY = 0,
   style,
   children,
-}: FadeInViewProps) {
+}: FadeInViewProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
 

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStageScale, useThemeColors, type ColorToken } from '../../theme';
 
@@ -12,7 +13,12 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the control or the text beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'foreground', size, strokeWidth = 2 }: IconProps) {
+export function Icon({
+  icon: Glyph,
+  color = 'foreground',
+  size,
+  strokeWidth = 2,
+}: IconProps): ReactElement {
   const { iconSize } = useStageScale();
   const colors = useThemeColors();
   return (

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -19,7 +20,7 @@ export function IconBadge({
   size = 28,
   hasOutline = false,
   className = '',
-}: IconBadgeProps) {
+}: IconBadgeProps): ReactElement {
   const colors = useThemeColors();
   const outlineClassName = hasOutline ? 'border-2 border-screenBackground' : '';
   return (

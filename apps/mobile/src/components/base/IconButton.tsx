@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useStageScale, type ColorToken } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { TouchTarget } from './TouchTarget';
@@ -28,7 +29,7 @@ export function IconButton({
   size = 0,
   className = '',
   ...touchProps
-}: IconButtonProps) {
+}: IconButtonProps): ReactElement {
   const { buttonHeight, minTouchSize, iconSize } = useStageScale();
   const sideLength = Math.max(size, variant === 'square' ? buttonHeight : minTouchSize);
   const appearance = APPEARANCES[variant];

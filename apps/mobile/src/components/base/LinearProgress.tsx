@@ -1,22 +1,21 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { durationsMs, useAnimatedNumber, useThemeColors, type ColorToken } from '../../theme';
+import { durationsMs, useAnimatedNumber, useThemeColors } from '../../theme';
 import { clampFraction, getProgressBarProps } from './progressProps';
 
 interface LinearProgressProps {
   /** From 0 to 1. */
   fraction: number;
   accessibilityLabel: string;
-  color?: ColorToken;
   className?: string;
 }
 
 export function LinearProgress({
   fraction,
   accessibilityLabel,
-  color = 'primary',
   className = '',
-}: LinearProgressProps) {
+}: LinearProgressProps): ReactElement {
   const colors = useThemeColors();
   const animatedFraction = useAnimatedNumber(clampFraction(fraction), durationsMs.progress);
   const widthStyle = useAnimatedStyle(() => ({ width: `${animatedFraction.get() * 100}%` }));
@@ -25,7 +24,7 @@ export function LinearProgress({
       {...getProgressBarProps(accessibilityLabel, fraction)}
       className={`h-1.5 overflow-hidden rounded-full bg-divider ${className}`}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]} />
+      <Animated.View style={[styles.fill, { backgroundColor: colors.primary }, widthStyle]} />
     </View>
   );
 }

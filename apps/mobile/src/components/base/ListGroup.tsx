@@ -1,19 +1,18 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from './Divider';
 import { StyledText } from './StyledText';
 
 interface ListGroupProps {
   title?: string;
-  className?: string;
   children: ReactNode;
 }
 
 /** Draws a hairline between its children. */
-export function ListGroup({ title, className, children }: ListGroupProps) {
+export function ListGroup({ title, children }: ListGroupProps): ReactElement {
   const items = Children.toArray(children).filter(isValidElement);
   return (
-    <View className={className}>
+    <View>
       {title !== undefined && (
         <StyledText
           role="heading"

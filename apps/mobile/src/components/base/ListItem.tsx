@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStageScale } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -20,8 +20,6 @@ export interface ListItemProps {
   trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?(): void;
-  /** Defaults to the texts of the row. */
-  accessibilityLabel?: string;
 }
 
 const ROW_CLASS_NAME = 'flex-row items-center gap-3.5 py-2.5';
@@ -36,8 +34,8 @@ export function ListItem({
   trailing,
   isDestructive = false,
   onPress,
-  accessibilityLabel = [overline, title, description, value].filter(Boolean).join(', '),
-}: ListItemProps) {
+}: ListItemProps): ReactElement {
+  const accessibilityLabel = [overline, title, description, value].filter(Boolean).join(', ');
   const rowStyle = { minHeight: useStageScale().buttonHeight };
   const chevron = <Icon icon={ChevronRight} color="foregroundMuted" size={22} />;
   const content = (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShadows } from '../../theme';
 
@@ -8,7 +8,7 @@ interface PanelProps {
 }
 
 /** The raised panel, of which a screen has at most one. It clips a picture to its corners. */
-export function Panel({ className = '', children }: PanelProps) {
+export function Panel({ className = '', children }: PanelProps): ReactElement {
   return (
     <View
       className={`overflow-hidden rounded-panel border border-divider bg-containerBackground ${className}`}

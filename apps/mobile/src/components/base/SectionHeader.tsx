@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyledText } from './StyledText';
 
@@ -10,7 +10,12 @@ interface SectionHeaderProps {
   className?: string;
 }
 
-export function SectionHeader({ title, detail, trailing, className = '' }: SectionHeaderProps) {
+export function SectionHeader({
+  title,
+  detail,
+  trailing,
+  className = '',
+}: SectionHeaderProps): ReactElement {
   return (
     <View
       className={`flex-row flex-wrap items-center justify-between gap-x-3 pb-2 pt-3 ${className}`}

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -18,7 +19,12 @@ interface StatusChipProps {
   className?: string;
 }
 
-export function StatusChip({ label, tone = 'neutral', icon, className = '' }: StatusChipProps) {
+export function StatusChip({
+  label,
+  tone = 'neutral',
+  icon,
+  className = '',
+}: StatusChipProps): ReactElement {
   const appearance = APPEARANCES[tone];
   return (
     <View

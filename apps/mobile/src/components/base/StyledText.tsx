@@ -1,7 +1,8 @@
+import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useStageScale, useThemeColors, type ColorToken, type TextVariant } from '../../theme';
 
-export interface StyledTextProps extends TextProps {
+interface StyledTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   /** Gives all digits one width, for timers and columns of numbers. */
@@ -16,7 +17,7 @@ export function StyledText({
   isTabular = false,
   style,
   ...textProps
-}: StyledTextProps) {
+}: StyledTextProps): ReactElement {
   const { typeScale } = useStageScale();
   const colors = useThemeColors();
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 import { colorsByScheme, useThemeColors } from '../../theme';
 import { ListItem, type ListItemProps } from './ListItem';
@@ -7,7 +8,7 @@ interface SwitchItemProps extends Pick<ListItemProps, 'title' | 'description' | 
   onChange(isOn: boolean): void;
 }
 
-export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps) {
+export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps): ReactElement {
   const colors = useThemeColors();
   return (
     <ListItem

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -19,7 +19,7 @@ const PRESSED_OPACITY = 0.85;
 const PRESS_TIMING = createTiming(durationsMs.press);
 
 /** NativeWind resolves `className` only on a Pressable that is created in our own JSX. */
-function StyledPressable(props: PressableProps & { ref?: Ref<View> }) {
+function StyledPressable(props: PressableProps & { ref?: Ref<View> }): ReactElement {
   return <Pressable {...props} />;
 }
 
@@ -44,7 +44,7 @@ export function TouchTarget({
   role = 'button',
   style,
   ...pressableProps
-}: TouchTargetProps) {
+}: TouchTargetProps): ReactElement {
   const { minTouchSize } = useStageScale();
   const pressedScale = useReducedMotion() ? 1 : PRESSED_SCALE;
   const pressProgress = useSharedValue(0);

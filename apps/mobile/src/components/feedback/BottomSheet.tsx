@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,7 +19,7 @@ const MIN_BOTTOM_PADDING = 16;
 /** True hides every sheet below it, because iOS presents no second modal beside an open one. */
 export const SheetsHiddenContext = createContext(false);
 
-export interface BottomSheetProps {
+interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   /** Called for the close button, the backdrop, a downward drag and Android's back action. */
@@ -39,7 +39,7 @@ function SheetPanel({
   hasCloseButton = true,
   footer,
   children,
-}: Omit<BottomSheetProps, 'isVisible'>) {
+}: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
   const dragY = useSharedValue(0);
@@ -103,7 +103,7 @@ function SheetPanel({
  * It closes without an animation, so that another sheet can open at once: iOS does not present
  * a modal while the previous one is still on screen.
  */
-export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps) {
+export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps): ReactElement | null {
   const scheme = useThemeScheme();
   const insets = useSafeAreaInsets();
   const areSheetsHidden = useContext(SheetsHiddenContext);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../base/ActionButton';
@@ -34,7 +34,7 @@ export function ConfirmationDialog({
   isBusy,
   error,
   ...sheetProps
-}: ConfirmationDialogProps) {
+}: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation();
   const actions = (
     <View className="flex-row flex-wrap-reverse gap-grid">

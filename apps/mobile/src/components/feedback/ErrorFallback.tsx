@@ -1,11 +1,16 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '../navigation/ScreenLayout';
 import { ScrollContent } from '../navigation/ScrollContent';
 import { StatusView } from './StatusView';
 
 /** The `FallbackComponent` of an error boundary. It needs neither the store nor navigation. */
-export function ErrorFallback({ resetErrorBoundary }: { resetErrorBoundary(): void }) {
+export function ErrorFallback({
+  resetErrorBoundary,
+}: {
+  resetErrorBoundary(): void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenLayout>

@@ -1,5 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../base/Icon';
@@ -11,7 +12,10 @@ interface OfflineBannerProps {
 }
 
 /** Renders nothing while the phone is online and `unsentCount` is 0. */
-export function OfflineBanner({ isOffline, unsentCount = 0 }: OfflineBannerProps) {
+export function OfflineBanner({
+  isOffline,
+  unsentCount = 0,
+}: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   if (!isOffline && unsentCount === 0) return null;
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -14,12 +14,12 @@ const PULSE_MIN_OPACITY = 0.5;
 const DEFAULT_ROW_COUNT = 5;
 
 /** A placeholder shape. `className` gives its size and corners. */
-export function SkeletonBlock({ className }: { className: string }) {
+export function SkeletonBlock({ className }: { className: string }): ReactElement {
   return <View className={`bg-fillMuted ${className}`} />;
 }
 
 /** The placeholder for a ListItem with a round picture. */
-export function SkeletonRow() {
+export function SkeletonRow(): ReactElement {
   return (
     <View className="flex-row items-center gap-3.5 py-2.5">
       <SkeletonBlock className="h-14 w-14 rounded-full" />
@@ -38,7 +38,7 @@ interface SkeletonProps {
 }
 
 /** Appears after a delay, so that a fast response causes no flash. */
-export function Skeleton({ className, children }: SkeletonProps) {
+export function Skeleton({ className, children }: SkeletonProps): ReactElement | null {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   const isMotionReduced = useReducedMotion();

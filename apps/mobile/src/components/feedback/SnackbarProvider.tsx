@@ -1,7 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, useShadows } from '../../theme';
@@ -13,8 +21,8 @@ const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 /** Clears the tab bar or an ActionFooter with one button. */
 const BOTTOM_OFFSET = 92;
 
-export type SnackbarTone = keyof typeof ICONS;
-export type ShowSnackbar = (message: string, tone?: SnackbarTone) => void;
+type SnackbarTone = keyof typeof ICONS;
+type ShowSnackbar = (message: string, tone?: SnackbarTone) => void;
 
 interface SnackbarProps {
   message: string;
@@ -23,7 +31,7 @@ interface SnackbarProps {
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
-function Snackbar({ message, tone }: SnackbarProps) {
+function Snackbar({ message, tone }: SnackbarProps): ReactElement {
   const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const shadows = useShadows();
   return (
@@ -46,7 +54,7 @@ function Snackbar({ message, tone }: SnackbarProps) {
 }
 
 /** Shows one message at a time: a new one replaces the current one. */
-export function SnackbarProvider({ children }: { children: ReactNode }) {
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const [snackbar, setSnackbar] = useState<SnackbarProps | null>(null);
 
   const showSnackbar = useCallback<ShowSnackbar>((message, tone = 'success') => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '../base/ActionButton';
 import { StyledText } from '../base/StyledText';
@@ -22,7 +22,7 @@ export function StatusView({
   description,
   action,
   children,
-}: StatusViewProps) {
+}: StatusViewProps): ReactElement {
   const { height } = useWindowDimensions();
   const size = Math.min(MAX_ILLUSTRATION_SIZE, Math.round(height * ILLUSTRATION_HEIGHT_RATIO));
   return (

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export interface BundledImageLayout {
@@ -12,7 +13,7 @@ export function BundledImage({
   source,
   size,
   className = '',
-}: BundledImageLayout & { source: number }) {
+}: BundledImageLayout & { source: number }): ReactElement {
   return (
     <View
       aria-hidden

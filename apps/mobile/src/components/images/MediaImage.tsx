@@ -1,6 +1,6 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { durationsMs } from '../../theme';
 import { Icon } from '../base/Icon';
@@ -31,7 +31,7 @@ export function MediaImage({
   contentFit = 'cover',
   className = '',
   style,
-}: MediaImageProps) {
+}: MediaImageProps): ReactElement {
   const [failedUri, setFailedUri] = useState<string>();
   const accessibilityProps =
     accessibilityLabel === null

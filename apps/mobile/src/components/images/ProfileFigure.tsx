@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import type { AvatarId } from '../../domain/types';
 import { BundledImage, type BundledImageLayout } from './BundledImage';
 import { avatarSources, type FigurePose } from './imageSources';
@@ -8,6 +9,6 @@ interface ProfileFigureProps extends BundledImageLayout {
 }
 
 /** The character of an avatar at full height, in a transparent square. */
-export function ProfileFigure({ avatar, pose, ...layout }: ProfileFigureProps) {
+export function ProfileFigure({ avatar, pose, ...layout }: ProfileFigureProps): ReactElement {
   return <BundledImage source={avatarSources[avatar][pose]} {...layout} />;
 }

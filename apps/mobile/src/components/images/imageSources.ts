@@ -101,7 +101,6 @@ export const illustrationSources = {
   homeTask: require('../../../assets/images/home-task.webp'),
   lampLit: require('../../../assets/images/lamp-lit.webp'),
   lampUnlit: require('../../../assets/images/lamp-unlit.webp'),
-  levelMedal: require('../../../assets/images/level-medal.webp'),
   parentGate: require('../../../assets/images/parent-gate.webp'),
   quizBooklet: require('../../../assets/images/quiz-booklet.webp'),
   roleParent: require('../../../assets/images/role-parent.webp'),

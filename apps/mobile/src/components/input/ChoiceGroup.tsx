@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyledText } from '../base/StyledText';
 import { TouchTarget } from '../base/TouchTarget';
@@ -7,7 +8,7 @@ interface ChoiceGroupProps<Value> {
   choices: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
-  /** Defaults to one row, which wraps if its labels need the room. */
+  /** Defaults to one row, which wraps if its labels overflow. */
   columnCount?: number;
 }
 
@@ -18,7 +19,7 @@ export function ChoiceGroup<Value extends string | number>({
   value,
   onChange,
   columnCount,
-}: ChoiceGroupProps<Value>) {
+}: ChoiceGroupProps<Value>): ReactElement {
   const cellStyle = columnCount ? { width: `${100 / columnCount}%` as const } : { flexGrow: 1 };
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} className="-m-1 flex-row flex-wrap">

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { NARROW_WINDOW_WIDTH } from '../../theme';
@@ -11,7 +12,7 @@ interface ClassNumberPickerProps {
   onChange(classNumber: number): void;
 }
 
-export function ClassNumberPicker({ value, onChange }: ClassNumberPickerProps) {
+export function ClassNumberPicker({ value, onChange }: ClassNumberPickerProps): ReactElement {
   const { t } = useTranslation();
   // In a narrow window, six columns would be below the touch size.
   const hasSixColumns = useWindowDimensions().width >= NARROW_WINDOW_WIDTH;

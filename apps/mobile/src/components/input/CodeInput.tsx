@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { CLASS_CODE_LENGTH, normalizeClassCode } from '../../domain/classCode';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
@@ -13,7 +13,7 @@ interface CodeCellsProps {
 }
 
 /** Shows a class code with one character in each cell. */
-export function CodeCells({ code, activeIndex, hasError = false }: CodeCellsProps) {
+export function CodeCells({ code, activeIndex, hasError = false }: CodeCellsProps): ReactElement {
   function getCellClassName(index: number): string {
     if (hasError) return 'border-error bg-errorContainer';
     if (index === activeIndex) return 'border-primary bg-containerBackground';
@@ -53,7 +53,7 @@ export function CodeInput({
   onSubmit,
   error,
   autoFocus,
-}: CodeInputProps) {
+}: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CLASS_CODE_LENGTH - 1) : undefined;
 

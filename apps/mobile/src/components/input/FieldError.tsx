@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from '../base/Icon';
 import { StyledText } from '../base/StyledText';
@@ -10,7 +10,7 @@ interface FieldErrorProps {
 }
 
 /** An error beside the control that caused it. Screen readers announce it when it appears. */
-export function FieldError({ message, className = '' }: FieldErrorProps) {
+export function FieldError({ message, className = '' }: FieldErrorProps): ReactElement {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);

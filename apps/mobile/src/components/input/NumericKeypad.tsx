@@ -1,4 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../base/ActionButton';
@@ -28,11 +29,11 @@ export function NumericKeypad({
   submitLabel,
   onSubmit,
   isSubmitDisabled,
-}: NumericKeypadProps) {
+}: NumericKeypadProps): ReactElement {
   const { t } = useTranslation();
   const rowStyle = { minHeight: Math.round(useWindowDimensions().height * KEY_HEIGHT_RATIO) };
 
-  function renderDigit(digit: string) {
+  function renderDigit(digit: string): ReactElement {
     return (
       <TouchTarget
         key={digit}

@@ -1,11 +1,10 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useStageScale, useThemeColors } from '../../theme';
 import { StyledText } from '../base/StyledText';
 import { FieldError } from './FieldError';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
-  ref?: Ref<TextInput>;
   label: string;
   /** Shown at the end of the field, such as "4/20". */
   counter?: string;
@@ -18,7 +17,7 @@ export function TextField({
   error,
   className = '',
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const { typeScale, buttonHeight } = useStageScale();
   const colors = useThemeColors();

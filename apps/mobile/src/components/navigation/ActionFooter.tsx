@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBottomInset } from './ScreenLayout';
 
@@ -6,7 +6,6 @@ interface ActionFooterProps {
   /** Sets the children side by side. Give the main button `className="flex-1"`. */
   isRow?: boolean;
   hasDivider?: boolean;
-  className?: string;
   children: ReactNode;
 }
 
@@ -16,15 +15,14 @@ const MIN_BOTTOM_PADDING = 12;
 export function ActionFooter({
   isRow = false,
   hasDivider = false,
-  className = '',
   children,
-}: ActionFooterProps) {
+}: ActionFooterProps): ReactElement {
   const paddingBottom = Math.max(useBottomInset(), MIN_BOTTOM_PADDING);
   const directionClassName = isRow ? 'flex-row' : '';
   const dividerClassName = hasDivider ? 'border-t border-divider' : '';
   return (
     <View
-      className={`gap-grid px-gutter pt-3 ${directionClassName} ${dividerClassName} ${className}`}
+      className={`gap-grid px-gutter pt-3 ${directionClassName} ${dividerClassName}`}
       style={{ paddingBottom }}
     >
       {children}

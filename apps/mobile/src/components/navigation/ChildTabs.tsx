@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Child } from '../../domain/types';
@@ -6,7 +7,7 @@ import { StyledText } from '../base/StyledText';
 import { TouchTarget } from '../base/TouchTarget';
 import { Avatar } from '../images/Avatar';
 
-export interface ChildTab extends Pick<Child, 'id' | 'displayName' | 'avatar'> {
+interface ChildTab extends Pick<Child, 'id' | 'displayName' | 'avatar'> {
   pendingTaskCount?: number;
 }
 
@@ -17,7 +18,7 @@ interface ChildTabsProps {
 }
 
 /** Has its own side padding, so that it scrolls to the edges of the screen. */
-export function ChildTabs({ tabs, selectedId, onSelect }: ChildTabsProps) {
+export function ChildTabs({ tabs, selectedId, onSelect }: ChildTabsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { i18n, useLanguage } from '../../i18n';
@@ -5,7 +6,7 @@ import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { StyledText } from '../base/StyledText';
 import { TouchTarget } from '../base/TouchTarget';
 
-function LanguageSegment({ label, isActive }: { label: string; isActive: boolean }) {
+function LanguageSegment({ label, isActive }: { label: string; isActive: boolean }): ReactElement {
   return (
     <View
       className={`min-h-[34px] min-w-[38px] items-center justify-center rounded-full px-1.5 ${isActive ? 'bg-inverseBackground' : ''}`}
@@ -22,7 +23,7 @@ function LanguageSegment({ label, isActive }: { label: string; isActive: boolean
 }
 
 /** One touch target: a tap on either half changes to the other language. */
-export function LanguageSwitch() {
+export function LanguageSwitch(): ReactElement {
   const { t } = useTranslation();
   const isHindi = useLanguage() === 'hi';
   return (

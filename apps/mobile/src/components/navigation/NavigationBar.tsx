@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
@@ -14,7 +14,7 @@ interface NavigationBarProps {
   onClose?(): void;
   /** Replaces the language switch. Pass null for nothing. */
   trailing?: ReactNode;
-  /** Takes the place of the title. */
+  /** Replaces the title. */
   children?: ReactNode;
 }
 
@@ -25,7 +25,7 @@ export function NavigationBar({
   onClose,
   trailing = <LanguageSwitch />,
   children,
-}: NavigationBarProps) {
+}: NavigationBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="min-h-bar flex-row items-center gap-3 px-gutter">

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Lamp } from '../../domain/lamp';
@@ -29,7 +30,7 @@ export function ProfileToolbar({
   lamp,
   onPressProfile,
   onPressStreak,
-}: ProfileToolbarProps) {
+}: ProfileToolbarProps): ReactElement {
   const { t } = useTranslation();
   const getStageAndClassLabel = useStageAndClassLabel();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;

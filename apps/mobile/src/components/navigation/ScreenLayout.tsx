@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useThemeScheme } from '../../theme';
@@ -34,7 +34,12 @@ interface ScreenLayoutProps {
   children: ReactNode;
 }
 
-export function ScreenLayout({ header, footer, backdrop, children }: ScreenLayoutProps) {
+export function ScreenLayout({
+  header,
+  footer,
+  backdrop,
+  children,
+}: ScreenLayoutProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isDark = useThemeScheme() === 'dark';

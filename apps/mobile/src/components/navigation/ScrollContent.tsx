@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { Divider } from '../base/Divider';
 import { useContentContainerStyle } from './ScreenLayout';
@@ -16,7 +16,7 @@ export function ScrollContent({
   onScroll,
   children,
   ...scrollProps
-}: ScrollContentProps) {
+}: ScrollContentProps): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <View className="flex-1">

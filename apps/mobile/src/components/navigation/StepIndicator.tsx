@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getProgressBarProps } from '../base/progressProps';
@@ -9,7 +10,11 @@ interface StepIndicatorProps {
   className?: string;
 }
 
-export function StepIndicator({ step, stepCount, className = '' }: StepIndicatorProps) {
+export function StepIndicator({
+  step,
+  stepCount,
+  className = '',
+}: StepIndicatorProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View

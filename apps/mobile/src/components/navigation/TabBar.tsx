@@ -1,11 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_BAR_FONT_SCALE, useStageScale, useThemeColors } from '../../theme';
 import { StyledText } from '../base/StyledText';
 import { TouchTarget } from '../base/TouchTarget';
 
 /** Reads the `title` and `tabBarIcon` options of each tab. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const colors = useThemeColors();
   const { iconSize } = useStageScale();
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
@@ -14,7 +14,11 @@ interface TitleBarProps {
 }
 
 /** The top bar of a tab or another top-level screen. */
-export function TitleBar({ title, leading, trailing = <LanguageSwitch /> }: TitleBarProps) {
+export function TitleBar({
+  title,
+  leading,
+  trailing = <LanguageSwitch />,
+}: TitleBarProps): ReactElement {
   return (
     <View className="min-h-bar flex-row items-center gap-2.5 px-gutter">
       {leading}
@@ -32,7 +36,7 @@ export function TitleBar({ title, leading, trailing = <LanguageSwitch /> }: Titl
 }
 
 /** The app's icon and name. */
-export function BrandBar() {
+export function BrandBar(): ReactElement {
   const { t } = useTranslation();
   return (
     <TitleBar

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
@@ -19,7 +20,7 @@ interface AnswerOptionProps extends OptionProps {
   index: number;
 }
 
-export function AnswerOption({ index, ...optionProps }: AnswerOptionProps) {
+export function AnswerOption({ index, ...optionProps }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
   const { label, state = 'default' } = optionProps;
   const isSelected = state === 'selected';

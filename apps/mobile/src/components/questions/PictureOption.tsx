@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyledText } from '../base/StyledText';
 import { TouchTarget } from '../base/TouchTarget';
 import { MediaImage, type MediaSource } from '../images/MediaImage';
@@ -13,7 +14,11 @@ const STATE_CLASS_NAMES: Record<OptionState, string> = {
 };
 
 /** Takes half the width of a `flex-row flex-wrap` parent. `label` replaces a missing picture. */
-export function PictureOption({ uri, cacheKey, ...optionProps }: OptionProps & MediaSource) {
+export function PictureOption({
+  uri,
+  cacheKey,
+  ...optionProps
+}: OptionProps & MediaSource): ReactElement {
   const { label, state = 'default' } = optionProps;
   return (
     <TouchTarget

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AvatarId } from '../../domain/types';
@@ -28,7 +29,7 @@ export function StandingItem({
   questionCount,
   durationMs,
   isOwn = false,
-}: StandingItemProps) {
+}: StandingItemProps): ReactElement {
   const { t } = useTranslation();
   const values = { name, score, questionCount, duration: formatDuration(durationMs) };
   const accessibilityLabel =

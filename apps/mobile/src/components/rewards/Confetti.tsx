@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { confettiColors, durationsMs } from '../../theme';
 import { FadeInView } from '../base/FadeInView';
@@ -16,8 +17,8 @@ const PIECES = [
   { left: 70, top: 128, rotation: -70 },
 ];
 
-/** Falls into place over the top of its parent. Render it before the content that it frames. */
-export function Confetti() {
+/** Animates down over the top of its parent. Render it before the content that it frames. */
+export function Confetti(): ReactElement {
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       {PIECES.map(({ left, top, rotation }, index) => (

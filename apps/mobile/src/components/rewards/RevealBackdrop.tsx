@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { durationsMs, useThemeColors } from '../../theme';
@@ -22,7 +22,7 @@ const SPARKLES = [
 
 function createRaysPath(centerX: number, centerY: number, radius: number): string {
   const rayAngle = Math.PI / RAY_COUNT;
-  const getPoint = (angle: number) =>
+  const getPoint = (angle: number): string =>
     `${centerX + radius * Math.cos(angle)} ${centerY + radius * Math.sin(angle)}`;
   return Array.from({ length: RAY_COUNT }, (_, index) => {
     const angle = index * 2 * rayAngle;
@@ -30,7 +30,7 @@ function createRaysPath(centerX: number, centerY: number, radius: number): strin
   }).join('');
 }
 
-export function RevealBackdrop({ effect }: { effect: RevealEffect }) {
+export function RevealBackdrop({ effect }: { effect: RevealEffect }): ReactElement {
   const { width, height } = useWindowDimensions();
   const colors = useThemeColors();
   const gradientId = useId();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ThemeProvider } from '../../theme';
 import { ActionFooter } from '../navigation/ActionFooter';
 import { NavigationBar } from '../navigation/NavigationBar';
@@ -16,7 +16,12 @@ interface RevealLayoutProps {
 }
 
 /** A reward screen, which is dark whatever the system setting. Its content scrolls. */
-export function RevealLayout({ effect, action, onClose, children }: RevealLayoutProps) {
+export function RevealLayout({
+  effect,
+  action,
+  onClose,
+  children,
+}: RevealLayoutProps): ReactElement {
   return (
     <ThemeProvider scheme="dark">
       <ScreenLayout

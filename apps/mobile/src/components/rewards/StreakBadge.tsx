@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Lamp } from '../../domain/lamp';
@@ -17,7 +18,7 @@ export function StreakBadge({
   lamp: { isLitToday, streakDays },
   onPress,
   className = '',
-}: StreakBadgeProps) {
+}: StreakBadgeProps): ReactElement {
   const { t } = useTranslation();
   const accessibilityLabel = t(isLitToday ? 'common.lamp.badgeLit' : 'common.lamp.badgeUnlit', {
     streak: t('common.lamp.streak', { count: streakDays }),

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Lamp } from '../../domain/lamp';
@@ -7,7 +8,7 @@ import { StyledText } from '../base/StyledText';
 import { Illustration } from '../images/Illustration';
 
 /** The lamps of the seven days that end today. */
-export function StreakCalendar({ week }: Pick<Lamp, 'week'>) {
+export function StreakCalendar({ week }: Pick<Lamp, 'week'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   return (

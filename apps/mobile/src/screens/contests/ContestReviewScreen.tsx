@@ -32,7 +32,13 @@ const OUTCOME_CHIPS = {
   unanswered: { tone: 'neutral', icon: Clock },
 } as const;
 
-function ReviewedQuestion({ review, index }: { review: ContestReview; index: number }) {
+function ReviewedQuestion({
+  review,
+  index,
+}: {
+  review: ContestReview;
+  index: number;
+}): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const question = review.questions[index];

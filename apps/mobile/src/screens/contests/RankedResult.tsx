@@ -35,7 +35,13 @@ function CertificateLink(): ReactElement {
   );
 }
 
-function StandingsNote({ entryCount, isFinal }: { entryCount: number; isFinal: boolean }) {
+function StandingsNote({
+  entryCount,
+  isFinal,
+}: {
+  entryCount: number;
+  isFinal: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const sentences = [
     t('contests.standings.entryCount', { count: entryCount }),
@@ -79,7 +85,7 @@ export function RankedResult({ participation, entry }: RankedResultProps): React
   const ownRow = rows.find(({ isOwn }) => isOwn);
   const isOwnRowShown =
     ownRow && (rows.indexOf(ownRow) < PODIUM_SIZE || visibleIds.includes(ownRow.entrantId));
-  // An earlier live rank is void once the child has dropped out of the top 100.
+  // An earlier live rank is stale once the child has dropped out of the top 100.
   const ownRank = standings?.isFinal ? (ownRow ?? standings.own)?.rank : ownRow?.rank;
   const pinnedRow = standings && !isOwnRowShown && (
     <StandingItem {...entry} isOwn rank={ownRank} avatar={child.avatar} name={ownName} />

@@ -11,7 +11,7 @@ import {
 } from '../../store/selectors/session';
 import { refreshData } from '../../store/thunks/session';
 
-/** Stands in for Learn until the lessons of the stage have arrived. */
+/** Replaces Learn until the lessons of the stage have been pulled. */
 export function LearnPlaceholder(): ReactElement {
   const { t } = useTranslation();
   const runThunk = useRunThunk();

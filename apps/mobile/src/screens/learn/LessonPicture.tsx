@@ -11,7 +11,7 @@ interface LessonPictureProps {
   className: string;
 }
 
-/** The emblem of the topic stands in for a picture that cannot be loaded. */
+/** The emblem of the topic is the fallback for a picture that cannot be loaded. */
 export function LessonPicture({ lesson, className }: LessonPictureProps): ReactElement {
   const { uri, cacheKey, isStored } = useMediaSource(lesson.picture);
   const isUnreachable = useAppSelector((state) => !isStored && selectIsOffline(state));

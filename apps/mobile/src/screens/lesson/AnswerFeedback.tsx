@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import { ActionFooter, FadeInView, Icon, StyledText } from '../../components';
@@ -24,7 +24,7 @@ export function AnswerFeedback({
   explanation,
   onLayout,
   children,
-}: AnswerFeedbackProps) {
+}: AnswerFeedbackProps): ReactElement {
   const { t } = useTranslation();
   const { displayName, stage } = useActiveChild();
   const { width, height } = useWindowDimensions();

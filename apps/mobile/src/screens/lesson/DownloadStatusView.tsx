@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinearProgress, StatusView, StyledText } from '../../components';
 import type { DownloadFailure } from '../../domain/localRecords';
@@ -10,7 +11,11 @@ interface DownloadStatusViewProps {
   percent: number;
 }
 
-export function DownloadStatusView({ subject, status, percent }: DownloadStatusViewProps) {
+export function DownloadStatusView({
+  subject,
+  status,
+  percent,
+}: DownloadStatusViewProps): ReactElement {
   const { t } = useTranslation();
   const isVideo = subject === 'video';
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProfileFigure } from '../../components';
 import { useActiveChild } from '../shared/useActiveChild';
@@ -10,7 +11,7 @@ interface FigureBustProps {
 }
 
 /** The upper half of the child's character, to stand on the edge of the view below it. */
-export function FigureBust({ pose, size }: FigureBustProps) {
+export function FigureBust({ pose, size }: FigureBustProps): ReactElement {
   const { avatar } = useActiveChild();
   return (
     <View className="items-center self-end overflow-hidden" style={{ width: size, height: size }}>

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mic from 'lucide-react-native/icons/mic';
 import Puzzle from 'lucide-react-native/icons/puzzle';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -30,7 +30,7 @@ interface LessonCompleteProps {
   outcome: LessonOutcome;
 }
 
-function EarnedPoints({ points }: { points: number }) {
+function EarnedPoints({ points }: { points: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <StyledText
@@ -43,7 +43,7 @@ function EarnedPoints({ points }: { points: number }) {
   );
 }
 
-export function LessonComplete({ lesson, outcome }: LessonCompleteProps) {
+export function LessonComplete({ lesson, outcome }: LessonCompleteProps): ReactElement {
   const { correctCount, quizPoints, sayIt, hasLitLamp } = outcome;
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { NavigationBar, ScreenLayout, StepIndicator } from '../../components';
 import type { Lesson } from '../../domain/types';
 import type { ScreenProps } from '../../routes';
@@ -13,7 +14,7 @@ import { StepPager } from './StepPager';
 import { StoryStep } from './StoryStep';
 import { useLessonVisit } from './useLessonVisit';
 
-function LessonPlayer({ lesson }: { lesson: Lesson }) {
+function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
   const navigation = useNavigation();
   const visit = useLessonVisit(lesson);
   const { step, goToStep, outcome } = visit;
@@ -39,7 +40,7 @@ function LessonPlayer({ lesson }: { lesson: Lesson }) {
   );
 }
 
-export function LessonScreen({ route }: ScreenProps<'Lesson'>) {
+export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement {
   const { lessonId } = route.params;
   return (
     <LessonLoader

@@ -1,4 +1,5 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -15,7 +16,7 @@ import { NARROW_WINDOW_WIDTH } from '../../theme';
 import { StoryPicture } from './StoryPicture';
 import type { StepProps } from './StepButtons';
 
-export function PictureStep({ lesson, onNext }: StepProps) {
+export function PictureStep({ lesson, onNext }: StepProps): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const topic = useAppSelector((state) => selectTopic(state, lesson.topicId));

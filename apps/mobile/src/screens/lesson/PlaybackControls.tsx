@@ -1,7 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, StyledText } from '../../components';
@@ -40,7 +40,11 @@ function useDurationSeconds(uri: string | undefined): number {
   return durationByUri[uri ?? ''] ?? 0;
 }
 
-export function PlaybackControls({ track, shouldAutoplay, onPosition }: PlaybackControlsProps) {
+export function PlaybackControls({
+  track,
+  shouldAutoplay,
+  onPosition,
+}: PlaybackControlsProps): ReactElement {
   const { t } = useTranslation();
   const { uri, isPlaying, play, stop } = useAudioTrack(track);
   const durationSeconds = useDurationSeconds(uri);

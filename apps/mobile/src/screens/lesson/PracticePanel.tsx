@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -20,7 +21,7 @@ interface PracticePanelProps {
 }
 
 /** The child's character says the practice line, and cheers once the child has resolved. */
-export function PracticePanel({ lesson, isResolved }: PracticePanelProps) {
+export function PracticePanel({ lesson, isResolved }: PracticePanelProps): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const { avatar } = useActiveChild();

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyledText } from '../../components';
 import type { Question } from '../../domain/types';
@@ -17,7 +18,7 @@ interface QuestionPromptProps {
   isAnswered: boolean;
 }
 
-export function QuestionPrompt({ question, label, isAnswered }: QuestionPromptProps) {
+export function QuestionPrompt({ question, label, isAnswered }: QuestionPromptProps): ReactElement {
   const localize = useLocalizedText();
   const isShishu = useStage() === 'shishu';
   const { width, fontScale } = useWindowDimensions();

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { ActionFooter, getGradedOptionState, ScrollContent } from '../../components';
@@ -14,7 +14,7 @@ interface QuizStepProps extends StepProps {
   visit: LessonVisit;
 }
 
-export function QuizStep({ lesson: { questions }, visit, onBack }: QuizStepProps) {
+export function QuizStep({ lesson: { questions }, visit, onBack }: QuizStepProps): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const playEffect = useSoundEffects();

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { ListGroup, ListItem } from '../../components';
@@ -12,7 +13,7 @@ import { useActiveChild } from '../shared/useActiveChild';
 
 const MAX_LESSON_COUNT = 4;
 
-function ReadyLessonItem({ lesson }: { lesson: LessonSummary }) {
+function ReadyLessonItem({ lesson }: { lesson: LessonSummary }): ReactElement {
   const navigation = useNavigation();
   const localize = useLocalizedText();
   const topic = useAppSelector((state) => selectTopic(state, lesson.topicId));
@@ -27,7 +28,11 @@ function ReadyLessonItem({ lesson }: { lesson: LessonSummary }) {
 }
 
 /** A few downloaded lessons to study in place of `missingLessonId`. */
-export function ReadyLessonList({ missingLessonId }: { missingLessonId: string }) {
+export function ReadyLessonList({
+  missingLessonId,
+}: {
+  missingLessonId: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { stage } = useActiveChild();
   const lessons = useAppSelector(

@@ -1,5 +1,6 @@
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -21,7 +22,7 @@ import { PracticePanel } from './PracticePanel';
 import { BackButton, NextButton, type StepProps } from './StepButtons';
 import { useCurrentHomeTask } from './useCurrentHomeTask';
 
-export function ResolveStep({ lesson, onBack, onNext }: StepProps) {
+export function ResolveStep({ lesson, onBack, onNext }: StepProps): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const child = useActiveChild();
@@ -30,7 +31,7 @@ export function ResolveStep({ lesson, onBack, onNext }: StepProps) {
   const task = useCurrentHomeTask(lesson.id);
   const reflection = localize(lesson, 'reflection');
 
-  async function makeResolve(): Promise<void> {
+  async function saveHomeTask(): Promise<void> {
     const { isOk } = await runThunk(createHomeTask({ childId: child.id, lessonId: lesson.id }));
     if (isOk) playEffect('correct');
   }
@@ -76,7 +77,7 @@ export function ResolveStep({ lesson, onBack, onNext }: StepProps) {
           <ActionButton
             label={t('lesson.resolve.action')}
             icon={child.stage === 'shishu' ? HandHeart : undefined}
-            onPress={makeResolve}
+            onPress={saveHomeTask}
             className="flex-1"
           />
         )}

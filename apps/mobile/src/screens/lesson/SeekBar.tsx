@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -16,7 +16,12 @@ interface SeekBarProps {
   children: ReactNode;
 }
 
-export function SeekBar({ positionSeconds, durationSeconds, onSeek, children }: SeekBarProps) {
+export function SeekBar({
+  positionSeconds,
+  durationSeconds,
+  onSeek,
+  children,
+}: SeekBarProps): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(1);
   const [dragFraction, setDragFraction] = useState<number>();

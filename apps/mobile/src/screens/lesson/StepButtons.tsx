@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, IconButton } from '../../components';
 import type { ActionButtonProps } from '../../components/base/ActionButton';
@@ -12,7 +13,7 @@ export interface StepProps {
   onNext(): void;
 }
 
-export function BackButton({ onPress }: { onPress(): void }) {
+export function BackButton({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();
   return (
     <IconButton
@@ -25,7 +26,7 @@ export function BackButton({ onPress }: { onPress(): void }) {
 }
 
 /** Fills the rest of a footer row. For Shishu it has an arrow, since the child may not read. */
-export function NextButton(props: ActionButtonProps) {
+export function NextButton(props: ActionButtonProps): ReactElement {
   const trailingIcon = useStage() === 'shishu' ? ArrowRight : undefined;
   return <ActionButton trailingIcon={trailingIcon} className="flex-1" {...props} />;
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -20,7 +20,7 @@ interface StepPagerProps {
   children: ReactNode;
 }
 
-export function StepPager({ step, stepCount, onChange, children }: StepPagerProps) {
+export function StepPager({ step, stepCount, onChange, children }: StepPagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const offsetX = useSharedValue(0);
   const previousStepRef = useRef(step);

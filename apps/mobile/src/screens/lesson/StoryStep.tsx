@@ -1,5 +1,5 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, ActionFooter, StyledText } from '../../components';
@@ -13,7 +13,7 @@ import { BackButton, NextButton, type StepProps } from './StepButtons';
 import { StoryTranscript } from './StoryTranscript';
 import { StoryVideo } from './StoryVideo';
 
-export function StoryStep({ lesson, onBack, onNext }: StepProps) {
+export function StoryStep({ lesson, onBack, onNext }: StepProps): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const isShishu = useStage() === 'shishu';

@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useRef, type ReactNode } from 'react';
+import { Fragment, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutRectangle, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScrollContent, StyledText } from '../../components';
@@ -13,7 +13,11 @@ interface StoryTranscriptProps {
   children: ReactNode;
 }
 
-export function StoryTranscript({ paragraphs, cueIndex, children }: StoryTranscriptProps) {
+export function StoryTranscript({
+  paragraphs,
+  cueIndex,
+  children,
+}: StoryTranscriptProps): ReactElement {
   const colors = useThemeColors();
   const { lineHeight } = useStageScale().typeScale.storyText;
   const isMotionReduced = useReducedMotion();

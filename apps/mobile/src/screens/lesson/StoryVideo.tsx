@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import {
@@ -24,7 +24,12 @@ interface StoryVideoProps {
   onClose(): void;
 }
 
-function VideoContent({ video, title, onClose, onRetry }: StoryVideoProps & { onRetry(): void }) {
+function VideoContent({
+  video,
+  title,
+  onClose,
+  onRetry,
+}: StoryVideoProps & { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const marginBottom = useBottomInset();
@@ -69,7 +74,7 @@ function VideoContent({ video, title, onClose, onRetry }: StoryVideoProps & { on
 }
 
 /** The full-screen player. It holds the audio session while it is open. */
-export function StoryVideo(props: StoryVideoProps) {
+export function StoryVideo(props: StoryVideoProps): ReactElement {
   const { video, title, onClose } = props;
   const { audioPlayer } = useDependencies().services;
   const [retryCount, setRetryCount] = useState(0);

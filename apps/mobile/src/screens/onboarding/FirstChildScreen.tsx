@@ -26,7 +26,7 @@ export function FirstChildScreen({ navigation }: ScreenProps<'FirstChild'>): Rea
   const runThunk = useRunThunk();
   const draft = useChildDraft();
   const [isSaving, setIsSaving] = useState(false);
-  // On a new phone, the account's children may still be on their way.
+  // On a new phone, the account's children may not have been pulled yet.
   const isRestoring = useAppSelector(
     (state) => !selectHasPulledFamily(state) && selectSyncErrorCode(state) === null,
   );

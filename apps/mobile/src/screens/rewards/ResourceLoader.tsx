@@ -10,7 +10,7 @@ interface ResourceLoaderProps {
   failureTitle: string;
 }
 
-/** Stands in for a booklet or a certificate until it is on the phone. */
+/** The placeholder for a booklet or a certificate until it is on the phone. */
 export function ResourceLoader({ fetchResource, failureTitle }: ResourceLoaderProps): ReactElement {
   const dispatch = useAppDispatch();
   const isConnected = useAppSelector((state) => state.status.connection.isConnected);

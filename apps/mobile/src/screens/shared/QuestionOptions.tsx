@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AnswerOption, PictureOption } from '../../components';
 import type { OptionProps, OptionState } from '../../components/questions/optionState';
@@ -12,13 +13,21 @@ interface QuestionOptionsProps {
   role?: OptionProps['role'];
 }
 
-function StoredPictureOption({ image, ...optionProps }: OptionProps & { image: MediaFile }) {
+function StoredPictureOption({
+  image,
+  ...optionProps
+}: OptionProps & { image: MediaFile }): ReactElement {
   const { uri, cacheKey } = useMediaSource(image);
   return <PictureOption {...optionProps} uri={uri} cacheKey={cacheKey} />;
 }
 
 /** A grid of pictures if every option has one, and otherwise a list of texts. */
-export function QuestionOptions({ options, getState, onSelect, role }: QuestionOptionsProps) {
+export function QuestionOptions({
+  options,
+  getState,
+  onSelect,
+  role,
+}: QuestionOptionsProps): ReactElement {
   const language = useLanguage();
   const hasPictures = options.every(({ image }) => image);
   return (

@@ -1,6 +1,6 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components';
 import type { AudioTrack } from '../../domain/types';
@@ -14,7 +14,11 @@ interface ReadAloudButtonProps {
 }
 
 /** Plays and stops a spoken prompt. It renders nothing if `track` is not on the phone. */
-export function ReadAloudButton({ track, shouldAutoplay = true, size }: ReadAloudButtonProps) {
+export function ReadAloudButton({
+  track,
+  shouldAutoplay = true,
+  size,
+}: ReadAloudButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { uri, isPlaying, play, stop } = useAudioTrack(track);
   const startPlayback = useEffectEvent(() => play());

@@ -9,7 +9,7 @@ import { useAppSelector, useDependencies } from '../../store/hooks';
 import { selectHasFile } from '../../store/selectors/downloads';
 import { useOnBackground } from './useOnBackground';
 
-export interface TrackPlayer {
+interface TrackPlayer {
   /** Undefined while the file is not on the phone. */
   uri: string | undefined;
   isPlaying: boolean;

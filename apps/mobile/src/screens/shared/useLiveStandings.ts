@@ -4,7 +4,7 @@ import { StandingsWatcher, type StandingsQuery } from '../../api/standingsWatche
 import type { Standings } from '../../domain/types';
 import { useDependencies } from '../../store/hooks';
 
-export interface LiveStandings {
+interface LiveStandings {
   /** The last standings received. They stay while the connection is down. */
   standings: Standings | undefined;
   isLive: boolean;

@@ -1,5 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -16,7 +16,7 @@ const BAR_HEIGHTS = [8, 18, 34, 22, 48, 28];
 const PULSE_DURATION_MS = 700;
 const MIN_PULSE_SCALE = 0.55;
 
-function SoundBars({ isMirrored = false }: { isMirrored?: boolean }) {
+function SoundBars({ isMirrored = false }: { isMirrored?: boolean }): ReactElement {
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: scale.get() }] }));
   useEffect(() => {
@@ -34,7 +34,7 @@ function SoundBars({ isMirrored = false }: { isMirrored?: boolean }) {
 }
 
 /** Counts down from mount. */
-export function ListeningIndicator() {
+export function ListeningIndicator(): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const ringSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 72 : 136;

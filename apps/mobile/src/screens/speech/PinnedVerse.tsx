@@ -1,5 +1,6 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FadeInView, IconButton, StyledText } from '../../components';
@@ -10,7 +11,7 @@ import type { VersePlayback } from './useVersePlayback';
 const VISIBLE_LINE_COUNT = 2;
 
 /** The collapsed verse panel: the pair of lines that is being chanted, or the first pair. */
-export function PinnedVerse({ playback }: { playback: VersePlayback }) {
+export function PinnedVerse({ playback }: { playback: VersePlayback }): ReactElement {
   const { t } = useTranslation();
   const { lines, mode, wordIndex, repeatLineIndex } = playback;
   const chantedLineIndex = lines.findIndex((line) => line.some(({ index }) => index === wordIndex));

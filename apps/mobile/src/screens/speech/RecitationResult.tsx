@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -20,7 +21,7 @@ interface RecitationResultProps {
   earnedPoints: number;
 }
 
-function WordMatchChip({ word, isMatched }: { word: string; isMatched: boolean }) {
+function WordMatchChip({ word, isMatched }: { word: string; isMatched: boolean }): ReactElement {
   const { t } = useTranslation();
   const className = isMatched
     ? 'border-successContainer bg-successContainer'
@@ -40,7 +41,11 @@ function WordMatchChip({ word, isMatched }: { word: string; isMatched: boolean }
   );
 }
 
-export function RecitationResult({ lesson, result, earnedPoints }: RecitationResultProps) {
+export function RecitationResult({
+  lesson,
+  result,
+  earnedPoints,
+}: RecitationResultProps): ReactElement {
   const { score, matchedWordIndexes } = result;
   const { t } = useTranslation();
   const colors = useThemeColors();

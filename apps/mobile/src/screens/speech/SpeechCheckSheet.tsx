@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton, BottomSheet, StyledText } from '../../components';
@@ -25,7 +25,12 @@ interface SpeechCheckSheetProps {
 }
 
 /** Mount it to open it: unmounting stops listening and discards what was heard. */
-export function SpeechCheckSheet({ lesson, onScore, onClose, onContinue }: SpeechCheckSheetProps) {
+export function SpeechCheckSheet({
+  lesson,
+  onScore,
+  onClose,
+  onContinue,
+}: SpeechCheckSheetProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useDependencies().services;
   const runBehindGate = useParentGate();

@@ -2,6 +2,7 @@ import Ear from 'lucide-react-native/icons/ear';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, StyledText, type IconComponent } from '../../components';
@@ -14,7 +15,7 @@ const ICON_BY_PHASE: Record<NoticePhase, IconComponent> = {
   interrupted: MicOff,
 };
 
-export function PrivacyNote() {
+export function PrivacyNote(): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center justify-center gap-1.5">
@@ -26,7 +27,7 @@ export function PrivacyNote() {
   );
 }
 
-export function SpeechNotice({ phase }: { phase: NoticePhase }) {
+export function SpeechNotice({ phase }: { phase: NoticePhase }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="items-center gap-1 pt-2">

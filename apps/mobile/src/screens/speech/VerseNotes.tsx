@@ -1,5 +1,5 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup, ListItem, StyledText } from '../../components';
@@ -7,7 +7,7 @@ import { transliterateToIast } from '../../domain/phoneticKey';
 import type { Lesson } from '../../domain/types';
 import { useLanguage, useLocalizedText } from '../../i18n';
 
-function NoteSection({ title, children }: { title: string; children: ReactNode }) {
+function NoteSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View className="pt-4">
       <StyledText role="heading" aria-level={2} variant="labelSmall" color="foregroundMuted">
@@ -19,7 +19,11 @@ function NoteSection({ title, children }: { title: string; children: ReactNode }
 }
 
 /** The meaning, the word table, the context and the source. */
-export const VerseNotes = memo(function VerseNotesContent({ lesson }: { lesson: Lesson }) {
+export const VerseNotes = memo(function VerseNotesContent({
+  lesson,
+}: {
+  lesson: Lesson;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const localize = useLocalizedText();

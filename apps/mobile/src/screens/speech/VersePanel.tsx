@@ -3,7 +3,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Turtle from 'lucide-react-native/icons/turtle';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton, Icon, StyledText, TouchTarget } from '../../components';
@@ -19,7 +19,7 @@ const MODE_BUTTONS = [
   { mode: 'repeat', icon: Repeat, labelKey: 'speech.repeat.start' },
 ] as const;
 
-export function Transliteration({ text }: { text: string }) {
+export function Transliteration({ text }: { text: string }): ReactElement {
   const lines = useMemo(() => splitVerse(text).map(formatVerseLine).join('\n'), [text]);
   return (
     <StyledText variant="bodySmall" color="foregroundMuted" className="text-center">
@@ -28,7 +28,13 @@ export function Transliteration({ text }: { text: string }) {
   );
 }
 
-function ChantedWord({ word, playback }: { word: VerseWord; playback: VersePlayback }) {
+function ChantedWord({
+  word,
+  playback,
+}: {
+  word: VerseWord;
+  playback: VersePlayback;
+}): ReactElement {
   const { playWord, wordIndex } = playback;
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const isCurrent = word.index === wordIndex;
@@ -55,7 +61,13 @@ function ChantedWord({ word, playback }: { word: VerseWord; playback: VersePlayb
   );
 }
 
-export function VersePanel({ lesson, playback }: { lesson: Lesson; playback: VersePlayback }) {
+export function VersePanel({
+  lesson,
+  playback,
+}: {
+  lesson: Lesson;
+  playback: VersePlayback;
+}): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalizedText();
   const notes = [

@@ -1,6 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Mic from 'lucide-react-native/icons/mic';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -49,7 +49,7 @@ function useIsSpeechAvailable(): boolean | undefined {
 }
 
 /** The verse with its audio, notes and "Now you say it", for a lesson and for a review. */
-export function VersePractice(props: VersePracticeProps) {
+export function VersePractice(props: VersePracticeProps): ReactElement {
   const { t } = useTranslation();
   const { lesson, nextLabel = t('common.next'), onNext, onBack, onScore, children } = props;
   const isShishu = useStage() === 'shishu';

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationBar, ScreenLayout, StyledText, useSnackbar } from '../../components';
 import { useLocalizedText } from '../../i18n';
@@ -9,7 +10,7 @@ import { useActiveChild } from '../shared/useActiveChild';
 import { VersePractice } from './VersePractice';
 
 /** A review earns no points, so the score of a recitation is shown and not stored. */
-export function VerseReviewScreen({ route, navigation }: ScreenProps<'VerseReview'>) {
+export function VerseReviewScreen({ route, navigation }: ScreenProps<'VerseReview'>): ReactElement {
   const { lessonId } = route.params;
   const { t } = useTranslation();
   const localize = useLocalizedText();

@@ -7,7 +7,7 @@ import { RecitationSession, type Recitation } from './recitationSession';
 
 export type NoticePhase = 'introduction' | 'denied' | 'silence' | 'interrupted';
 
-export type SpeechCheckState =
+type SpeechCheckState =
   | { phase: 'starting' }
   | { phase: 'listening' }
   | { phase: NoticePhase }
@@ -36,14 +36,14 @@ export function useSpeechCheck(verseTranslit: string, onScore?: ScoreHandler): S
   const sessionRef = useRef<RecitationSession>(undefined);
   const isListening = state.phase === 'listening';
 
-  function followPermission(request: Promise<PermissionStatus>): void {
+  function applyPermission(request: Promise<PermissionStatus>): void {
     request.then(
       (permission) => setState({ phase: PHASE_BY_PERMISSION[permission] }),
       () => setState({ phase: 'interrupted' }),
     );
   }
 
-  const checkPermission = useEffectEvent(() => followPermission(speechRecognizer.getPermission()));
+  const checkPermission = useEffectEvent(() => applyPermission(speechRecognizer.getPermission()));
   useEffect(() => checkPermission(), []);
 
   const showResult = useEffectEvent(async ({ transcript, hasFailed }: Recitation) => {
@@ -72,7 +72,7 @@ export function useSpeechCheck(verseTranslit: string, onScore?: ScoreHandler): S
 
   return {
     state,
-    startListening: () => followPermission(speechRecognizer.requestPermission()),
+    startListening: () => applyPermission(speechRecognizer.requestPermission()),
     finishListening: () => sessionRef.current?.finish(),
   };
 }

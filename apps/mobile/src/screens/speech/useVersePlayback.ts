@@ -12,7 +12,7 @@ const SLOW_RATE = 0.75;
 const REPEAT_PAUSE_RATIO = 1.3;
 const REPEAT_PAUSE_MARGIN_MS = 800;
 
-export type VerseMode = 'normal' | 'slow' | 'repeat' | 'word';
+type VerseMode = 'normal' | 'slow' | 'repeat' | 'word';
 
 interface VerseStatus {
   mode?: VerseMode;

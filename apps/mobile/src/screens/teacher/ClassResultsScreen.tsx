@@ -30,7 +30,13 @@ const LISTS = { ranking: RankingList, absent: AbsentList, questions: QuestionLis
 
 type TabName = keyof typeof LISTS;
 
-function ResultTabs({ value, onChange }: { value: TabName; onChange(tab: TabName): void }) {
+function ResultTabs({
+  value,
+  onChange,
+}: {
+  value: TabName;
+  onChange(tab: TabName): void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="tablist" className="mx-gutter flex-row border-b border-divider">
@@ -57,7 +63,13 @@ function ResultTabs({ value, onChange }: { value: TabName; onChange(tab: TabName
   );
 }
 
-function ExportButton({ reference, date }: { reference: ClassContestReference; date: LocalDate }) {
+function ExportButton({
+  reference,
+  date,
+}: {
+  reference: ClassContestReference;
+  date: LocalDate;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const runThunk = useRunThunk();

@@ -23,7 +23,13 @@ import { PendingContent } from '../shared/PendingContent';
 import { ClassDataList } from './ClassDataList';
 import { ClassFormSheet } from './ClassFormSheet';
 
-function ClassItem({ schoolClass, onPress }: { schoolClass: SchoolClass; onPress(): void }) {
+function ClassItem({
+  schoolClass,
+  onPress,
+}: {
+  schoolClass: SchoolClass;
+  onPress(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { name, classNumber, memberCount, code } = schoolClass;
   const badge = (

@@ -19,7 +19,10 @@ function EmptyNote({ text }: { text: string }): ReactElement {
   );
 }
 
-export function RankingList({ results: { results, contest }, header }: ResultListProps) {
+export function RankingList({
+  results: { results, contest },
+  header,
+}: ResultListProps): ReactElement {
   const { t } = useTranslation();
   const emptyText = t(
     contest.state === 'closed' ? 'teacher.results.noFinalEntries' : 'teacher.results.noEntries',

@@ -1,4 +1,5 @@
 import { AppleButton } from '@invertase/react-native-apple-authentication';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import type { Services } from '..';
@@ -8,7 +9,7 @@ import { SignInPressable } from './SignInPressable';
 import { system } from './system';
 
 export function createAppleSignInButton(config: AppConfig): Services['SignInButton'] {
-  return function AppleSignInButton({ label, isBusy, onPress }) {
+  return function AppleSignInButton({ label, isBusy, onPress }): ReactElement {
     const { i18n } = useTranslation();
     const colorScheme = useColorScheme();
     const handlePress = (): void => onPress((nonce) => requestAppleCredential(config, nonce));

@@ -34,7 +34,7 @@ export class NativeAudioPlayer implements AudioPlayer {
     let isComplete = false;
     let stop = (): void => {};
     const completion = new Promise<'ended' | 'stopped'>((resolve, reject) => {
-      const complete = (result: 'ended' | 'stopped'): void => {
+      const completePlayback = (result: 'ended' | 'stopped'): void => {
         if (isComplete) return;
         isComplete = true;
         if (source) {
@@ -45,13 +45,14 @@ export class NativeAudioPlayer implements AudioPlayer {
         }
         resolve(result);
       };
-      const start = async (): Promise<void> => {
+      const startPlayback = async (): Promise<void> => {
         const buffer = await this.decodeTrack(uri);
         if (!isComplete) await this.changeState('resume');
-        if (!isComplete) source = this.startSource(buffer, options, () => complete('ended'));
+        if (!isComplete)
+          source = this.startSource(buffer, options, () => completePlayback('ended'));
       };
-      stop = () => complete('stopped');
-      start().catch(reject);
+      stop = () => completePlayback('stopped');
+      startPlayback().catch(reject);
     });
     this.currentPlayback = { completion, stop };
     return this.currentPlayback;

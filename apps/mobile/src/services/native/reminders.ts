@@ -32,8 +32,9 @@ export function createReminders(): Reminders {
     },
 
     async requestPermission() {
-      const request = () => notifee.requestPermission({ alert: true, sound: true, badge: false });
-      return toPermissionStatus(await runPermissionRequest(request));
+      const requestAuthorization = (): Promise<NotificationSettings> =>
+        notifee.requestPermission({ alert: true, sound: true, badge: false });
+      return toPermissionStatus(await runPermissionRequest(requestAuthorization));
     },
 
     async scheduleDaily({ firstTimeMs, title, body, channelName }) {

@@ -10,7 +10,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   reminderMinuteOfDay: 19 * 60,
 };
 
-export type AuthState = 'signedOut' | 'needsRole' | Role;
+type AuthState = 'signedOut' | 'needsRole' | Role;
 
 export function selectPreferences(state: RootState): Preferences {
   return selectRecord(state, 'preferences') ?? DEFAULT_PREFERENCES;

@@ -11,12 +11,12 @@ import { saveChildChange } from './saveChange';
 
 export const LESSON_STEP_COUNT = 5;
 
-export interface LessonReference {
+interface LessonReference {
   childId: string;
   lessonId: string;
 }
 
-export interface RewardOutcome {
+interface RewardOutcome {
   earnedPoints: number;
   /** False if today's lamp was already lit. */
   hasLitLamp: boolean;

@@ -24,6 +24,7 @@ function enlargeText(page: Page) {
     const findMultiplier = (element) => {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
       for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+        if (fiber.memoizedProps?.allowFontScaling === false) return 1;
         const multiplier = fiber.memoizedProps?.maxFontSizeMultiplier;
         if (multiplier) return Math.min(2, multiplier);
       }

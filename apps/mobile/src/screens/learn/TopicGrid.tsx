@@ -28,7 +28,11 @@ function TopicTile({ progress }: { progress: TopicProgress }): ReactElement {
         <TopicRing progress={progress} size={84} trackColor={screenBackground} />
       </View>
       <View className="min-h-11 max-w-full grow justify-center pt-1">
-        <StyledText variant="labelMedium" className="text-center">
+        <StyledText
+          variant="labelMedium"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="text-center"
+        >
           {name}
         </StyledText>
       </View>

@@ -20,6 +20,9 @@ const (
 	pixelsPerUnit = 2
 	centerX       = 406
 	maxNameWidth  = 440
+
+	// substituteName replaces a name of which the fonts cover no letter or digit.
+	substituteName = "a Sankalp student"
 )
 
 // `npm run certificate -w content` draws the templates.
@@ -85,12 +88,16 @@ func Render(inscription Inscription) ([]byte, error) {
 
 func layOutLines(inscription Inscription) []textLine {
 	year := inscription.ContestDate.Year()
+	name := inscription.ChildName
+	if !hasDrawableText(serifFont, name) {
+		name = substituteName
+	}
 	lines := []textLine{
 		{spans: []textSpan{{"Sankalp", boldFont}}, centerX: 429, baseline: 114, size: 26, color: foregroundColor},
 		{spans: []textSpan{{"Certificate · प्रमाणपत्र", serifFont}}, centerX: centerX, baseline: 171, size: 37, color: foregroundColor},
 		{spans: []textSpan{{"awarded to", regularFont}}, centerX: centerX, baseline: 206, size: 18, color: mutedColor},
 		{
-			spans:   []textSpan{{inscription.ChildName, serifFont}},
+			spans:   []textSpan{{name, serifFont}},
 			centerX: centerX, baseline: 284, size: 68, maxWidth: maxNameWidth, color: foregroundColor,
 		},
 		{

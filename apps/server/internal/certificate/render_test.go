@@ -69,8 +69,35 @@ func TestShapeSpans_UncoveredCharacter_IsSkipped(t *testing.T) {
 	assert.Equal(t, shapeName("Asha"), shapeName("Asha🌼"))
 }
 
+func TestShapeSpans_FallbackScript_DrawsTheNameInOneFallbackFont(t *testing.T) {
+	for _, name := range []string{"லட்சுமி", "లక్ష్మి", "লক্ষ্মী", "લક્ષ્મી", "ਹਰਪ੍ਰੀਤ", "ಲಕ್ಷ್ಮಿ", "ലക്ഷ്മി", "ଲକ୍ଷ୍ମୀ"} {
+		t.Run(name, func(t *testing.T) {
+			glyphs, _ := shapeSpans([]textSpan{{name, serifFont}})
+
+			require.NotEmpty(t, glyphs)
+			assert.NotSame(t, serifFont, glyphs[0].face.Font)
+			assert.Same(t, glyphs[0].face, glyphs[len(glyphs)-1].face)
+			assert.True(t, hasDrawableText(serifFont, name))
+		})
+	}
+}
+
+func TestShapeSpans_KannadaKsha_FormsTheConjunct(t *testing.T) {
+	assert.Less(t, len(shapeName("ಕ್ಷ")), 3)
+}
+
+func TestShapeSpans_MixedScripts_KeepsEach(t *testing.T) {
+	assert.Equal(t, slices.Concat(shapeName("R. "), shapeName("கவின்")), shapeName("R. கவின்"))
+}
+
+func TestRender_NameWithoutDrawableLetter_ShowsTheSubstitute(t *testing.T) {
+	changedBounds := findChangedBounds(renderImage(t, substituteName, nil), renderImage(t, "🌼 李.", nil))
+
+	assert.True(t, changedBounds.Empty(), "changed pixels span %v", changedBounds)
+}
+
 func TestRender_WidestName_StaysWithinMaxNameWidth(t *testing.T) {
-	nameBounds := findChangedBounds(renderImage(t, "", nil), renderImage(t, strings.Repeat("W", 20), nil))
+	nameBounds := findChangedBounds(renderImage(t, "I", nil), renderImage(t, strings.Repeat("W", 20), nil))
 
 	assert.InDelta(t, maxNameWidth*pixelsPerUnit, nameBounds.Dx(), 4)
 }

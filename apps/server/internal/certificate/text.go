@@ -39,28 +39,23 @@ type positionedGlyph struct {
 	x, y float32
 }
 
-type singleFaceMap struct{ face *font.Face }
-
-func (m singleFaceMap) ResolveFace(rune) *font.Face { return m.face }
-
 // shapeSpans returns the glyphs of spans and their total width in ems.
 func shapeSpans(spans []textSpan) (glyphs []positionedGlyph, width float32) {
 	var segmenter shaping.Segmenter
 	var shaper shaping.HarfbuzzShaper
 	for _, span := range spans {
-		// A Face is not safe for concurrent use, unlike its Font.
-		face := font.NewFace(span.font)
-		em := fixed.I(int(face.Upem()))
+		faces := faceMap{primaryFont: span.font, faceByFont: map[*font.Font]*font.Face{}}
+		em := fixed.I(int(span.font.Upem()))
 		runes := []rune(span.text)
-		input := shaping.Input{Text: runes, RunEnd: len(runes), Direction: di.DirectionLTR, Face: face, Size: em}
+		input := shaping.Input{Text: runes, RunEnd: len(runes), Direction: di.DirectionLTR, Size: em}
 		// Splitting sets the script of each run, without which conjuncts are not formed.
-		for _, run := range segmenter.Split(input, singleFaceMap{face}) {
+		for _, run := range segmenter.Split(input, faces) {
 			for _, glyph := range shaper.Shape(run).Glyphs {
 				if glyph.GlyphID == missingGlyphID {
 					continue
 				}
 				glyphs = append(glyphs, positionedGlyph{
-					face: face,
+					face: run.Face,
 					id:   glyph.GlyphID,
 					x:    width + float32(glyph.XOffset)/float32(em),
 					y:    float32(glyph.YOffset) / float32(em),

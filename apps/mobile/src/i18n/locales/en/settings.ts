@@ -69,7 +69,7 @@ export const settings = {
     },
     fonts: {
       title: 'Fonts',
-      body: 'Mukta by Ek Type, and Tiro Devanagari Hindi by Tiro Typeworks. Both are under the SIL Open Font License 1.1.',
+      body: 'Mukta by Ek Type, and Tiro Devanagari Hindi by Tiro Typeworks. Certificates also use Noto Sans by the Noto Project Authors. All are under the SIL Open Font License 1.1.',
     },
     pictures: {
       title: 'Pictures and sounds',

@@ -70,7 +70,7 @@ export const settings: Translation<typeof english> = {
     },
     fonts: {
       title: 'फ़ॉन्ट',
-      body: 'Ek Type का Mukta और Tiro Typeworks का Tiro Devanagari Hindi। दोनों SIL Open Font License 1.1 के अंतर्गत हैं।',
+      body: 'Ek Type का Mukta और Tiro Typeworks का Tiro Devanagari Hindi। प्रमाणपत्रों में Noto Project Authors का Noto Sans भी है। सभी SIL Open Font License 1.1 के अंतर्गत हैं।',
     },
     pictures: {
       title: 'चित्र और ध्वनियाँ',

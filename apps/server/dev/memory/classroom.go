@@ -181,15 +181,15 @@ func (s *Store) ListJoinedClasses(_ context.Context, childID uuid.UUID) ([]model
 	return classes, nil
 }
 
-func (s *Store) InsertFailedJoin(_ context.Context, userID uuid.UUID, failedAt, expiredUntil time.Time) error {
+func (s *Store) RecordJoinAttempt(_ context.Context, attempt classroom.JoinAttempt) (bool, error) {
 	defer s.lock()()
-	s.users[userID].failedJoinTimes = append(listTimesAfter(s.users[userID].failedJoinTimes, expiredUntil), failedAt)
-	return nil
-}
-
-func (s *Store) CountFailedJoins(_ context.Context, userID uuid.UUID, after time.Time) (int, error) {
-	defer s.lock()()
-	return len(listTimesAfter(s.users[userID].failedJoinTimes, after)), nil
+	user := s.users[attempt.UserID]
+	user.failedJoinTimes = listTimesAfter(user.failedJoinTimes, attempt.WindowStart)
+	isAllowed := len(user.failedJoinTimes) < classroom.MaxFailedJoinCount
+	if isAllowed && attempt.HasFailed {
+		user.failedJoinTimes = append(user.failedJoinTimes, attempt.AttemptedAt)
+	}
+	return isAllowed, nil
 }
 
 func (s *Store) getChildRowOrEmpty(childID uuid.UUID) *childRow {

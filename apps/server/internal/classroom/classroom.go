@@ -32,6 +32,14 @@ type Class struct {
 	TeacherID uuid.UUID
 }
 
+// JoinAttempt is one use of a class code.
+type JoinAttempt struct {
+	UserID      uuid.UUID
+	HasFailed   bool
+	AttemptedAt time.Time
+	WindowStart time.Time
+}
+
 // Store persists classes and memberships. A missing class is an apperror.NotFound.
 type Store interface {
 	// InsertClass does nothing if the id exists. It and UpdateClassCode can fail with ErrCodeTaken.
@@ -52,9 +60,10 @@ type Store interface {
 	ListClassMembers(ctx context.Context, classID uuid.UUID) ([]model.ClassMember, error)
 	ListJoinedClasses(ctx context.Context, childID uuid.UUID) ([]model.JoinedClass, error)
 
-	// InsertFailedJoin also deletes the user's failures up to expiredUntil.
-	InsertFailedJoin(ctx context.Context, userID uuid.UUID, failedAt, expiredUntil time.Time) error
-	CountFailedJoins(ctx context.Context, userID uuid.UUID, after time.Time) (int, error)
+	// RecordJoinAttempt returns false if the user has MaxFailedJoinCount failures after WindowStart.
+	// Otherwise it stores a failed attempt, and deletes the expired ones. The calls for one user are
+	// serialized.
+	RecordJoinAttempt(ctx context.Context, attempt JoinAttempt) (isAllowed bool, err error)
 }
 
 // Service holds the rules for classes.

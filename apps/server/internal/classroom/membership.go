@@ -81,28 +81,25 @@ func (s *Service) IsMember(ctx context.Context, classID, childID uuid.UUID) (boo
 
 // findClassByCode limits the failures of an account, so that codes cannot be enumerated.
 func (s *Service) findClassByCode(ctx context.Context, userID uuid.UUID, input string) (Class, error) {
-	now := s.now()
-	windowStart := now.Add(-FailedJoinWindow)
-	failureCount, err := s.store.CountFailedJoins(ctx, userID, windowStart)
-	if err != nil {
-		return Class{}, fmt.Errorf("count failed joins of user %s: %w", userID, err)
-	}
-	if failureCount >= MaxFailedJoinCount {
-		return Class{}, apperror.New(model.ProblemCodeRateLimited, "%d unknown class codes were tried in one hour", failureCount)
-	}
+	var classID uuid.UUID
 	if code, isValid := ParseCode(input); isValid {
-		classID, err := s.store.GetClassIDByCode(ctx, code)
-		if err == nil {
-			return s.store.GetClass(ctx, classID)
-		}
-		if !apperror.IsNotFound(err) {
+		var err error
+		if classID, err = s.store.GetClassIDByCode(ctx, code); err != nil && !apperror.IsNotFound(err) {
 			return Class{}, fmt.Errorf("look up class code: %w", err)
 		}
 	}
-	if err := s.store.InsertFailedJoin(ctx, userID, now, windowStart); err != nil {
-		return Class{}, fmt.Errorf("record failed join of user %s: %w", userID, err)
+	now := s.now()
+	attempt := JoinAttempt{UserID: userID, HasFailed: classID == uuid.Nil, AttemptedAt: now, WindowStart: now.Add(-FailedJoinWindow)}
+	isAllowed, err := s.store.RecordJoinAttempt(ctx, attempt)
+	switch {
+	case err != nil:
+		return Class{}, fmt.Errorf("record join attempt of user %s: %w", userID, err)
+	case !isAllowed:
+		return Class{}, apperror.New(model.ProblemCodeRateLimited, "%d unknown class codes were tried in one hour", MaxFailedJoinCount)
+	case attempt.HasFailed:
+		return Class{}, apperror.New(model.ProblemCodeClassCodeNotFound, "no class has this code")
 	}
-	return Class{}, apperror.New(model.ProblemCodeClassCodeNotFound, "no class has this code")
+	return s.store.GetClass(ctx, classID)
 }
 
 func containsClass(classes []model.JoinedClass, classID uuid.UUID) bool {

@@ -1,6 +1,8 @@
 package classroom_test
 
 import (
+	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -9,6 +11,7 @@ import (
 	"sankalp.org/server/dev/apptest"
 	"sankalp.org/server/dev/contesttest"
 	"sankalp.org/server/dev/memory"
+	"sankalp.org/server/internal/apperror"
 	"sankalp.org/server/internal/classroom"
 	"sankalp.org/server/internal/model"
 )
@@ -59,6 +62,27 @@ func TestJoinClass_AfterTenFailures_RefusesEvenAValidCode(t *testing.T) {
 		exhaustJoinAttempts(t, f, asha)
 
 		apptest.RequireCode(t, f.Join(asha, class.Code), model.ProblemCodeRateLimited)
+	})
+}
+
+func TestJoinClass_ConcurrentUnknownCodes_AnswersOnlyTen(t *testing.T) {
+	contesttest.ForEachStore(t, func(t *testing.T, f *contesttest.Fixture) {
+		asha := f.CreateStudent("Asha")
+		var notFoundCount atomic.Int32
+
+		var group sync.WaitGroup
+		for range 5 * classroom.MaxFailedJoinCount {
+			group.Go(func() {
+				if err := f.Join(asha, "000000"); apperror.HasCode(err, model.ProblemCodeClassCodeNotFound) {
+					notFoundCount.Add(1)
+				} else {
+					assert.True(t, apperror.HasCode(err, model.ProblemCodeRateLimited), "error is %v, expected rate_limited", err)
+				}
+			})
+		}
+		group.Wait()
+
+		assert.EqualValues(t, classroom.MaxFailedJoinCount, notFoundCount.Load())
 	})
 }
 

@@ -94,10 +94,17 @@ func (s *Store) ListJoinedClasses(ctx context.Context, childID uuid.UUID) ([]mod
 	}), err
 }
 
-func (s *Store) InsertFailedJoin(ctx context.Context, userID uuid.UUID, failedAt, expiredUntil time.Time) error {
-	return errors.Join(s.queries.DeleteFailedJoinsUntil(ctx, userID, expiredUntil), s.queries.InsertFailedJoin(ctx, userID, failedAt))
-}
-
-func (s *Store) CountFailedJoins(ctx context.Context, userID uuid.UUID, after time.Time) (int, error) {
-	return s.queries.CountFailedJoins(ctx, userID, after)
+func (s *Store) RecordJoinAttempt(ctx context.Context, attempt classroom.JoinAttempt) (isAllowed bool, err error) {
+	err = s.runWithUserLock(ctx, attempt.UserID, func(queries *db.Queries, _ db.User) error {
+		failureCount, err := queries.CountFailedJoins(ctx, attempt.UserID, attempt.WindowStart)
+		isAllowed = failureCount < classroom.MaxFailedJoinCount
+		if err != nil || !isAllowed || !attempt.HasFailed {
+			return err
+		}
+		if err := queries.DeleteFailedJoinsUntil(ctx, attempt.UserID, attempt.WindowStart); err != nil {
+			return err
+		}
+		return queries.InsertFailedJoin(ctx, attempt.UserID, attempt.AttemptedAt)
+	})
+	return isAllowed, err
 }

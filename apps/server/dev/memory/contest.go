@@ -81,15 +81,24 @@ func (s *Store) DeleteContest(_ context.Context, contestID uuid.UUID) error {
 	return nil
 }
 
+func (s *Store) listContestIDs(matches func(*contestRow) bool) []uuid.UUID {
+	contestIDs := []uuid.UUID{}
+	for _, listed := range s.listContests(matches) {
+		contestIDs = append(contestIDs, listed.ID)
+	}
+	return contestIDs
+}
+
 func (s *Store) ListDueContestIDs(_ context.Context, endedBefore time.Time) ([]uuid.UUID, error) {
 	defer s.lock()()
-	contestIDs := []uuid.UUID{}
-	for _, row := range s.contests {
-		if row.Kind != model.ContestKindDaily && (row.ClosedAt == nil || row.isSummaryDue) && row.EndsAt.Before(endedBefore) {
-			contestIDs = append(contestIDs, row.ID)
-		}
-	}
-	return contestIDs, nil
+	return s.listContestIDs(func(row *contestRow) bool {
+		return row.Kind != model.ContestKindDaily && row.ClosedAt == nil && row.EndsAt.Before(endedBefore)
+	}), nil
+}
+
+func (s *Store) ListSummaryDueContestIDs(context.Context) ([]uuid.UUID, error) {
+	defer s.lock()()
+	return s.listContestIDs(func(row *contestRow) bool { return row.isSummaryDue }), nil
 }
 
 func (s *Store) CloseContest(_ context.Context, contestID uuid.UUID, closedAt time.Time) error {

@@ -112,10 +112,11 @@ func New(settings Settings, dependencies Dependencies) (*App, error) {
 // ListJobs returns the background work of a replica.
 func (a *App) ListJobs() []jobs.Job {
 	return []jobs.Job{
-		{Name: "account:purge", Interval: time.Minute, ListDue: a.Accounts.ListUserIDsToPurge, Run: a.Accounts.Purge},
+		{Name: "account:purge", Interval: time.Minute, ListDue: a.Accounts.ListUserIDsToPurge, Run: a.Accounts.Purge, CallsExternalService: true},
 		jobs.NewPeriodicJob("credentials:expire", time.Hour, a.Accounts.DeleteExpiredCredentials),
 		jobs.NewPeriodicJob("contest:schedule", time.Hour, a.Contests.ScheduleAhead),
 		{Name: "contest:close", Interval: contest.RefreshInterval, ListDue: a.Contests.ListContestIDsToClose, Run: a.Contests.CloseContest},
+		{Name: "contest:summary", Interval: time.Minute, ListDue: a.Contests.ListContestIDsToSummarize, Run: a.Contests.SendSummary, CallsExternalService: true},
 	}
 }
 

@@ -14,13 +14,12 @@ import (
 // SummaryDeadline is how long after its end the mail about a weekly contest is retried.
 const SummaryDeadline = 7 * day
 
-// ListContestIDsToClose returns every contest for which CloseContest has work left.
+// ListContestIDsToClose returns the contests that are past their grace period and have no final ranks.
 func (s *Service) ListContestIDsToClose(ctx context.Context) ([]uuid.UUID, error) {
 	return s.store.ListDueContestIDs(ctx, s.now().Add(-GracePeriod))
 }
 
-// CloseContest stores the final ranks, and mails the teacher of a weekly contest. Repeated and
-// concurrent calls have the effect of one.
+// CloseContest stores the final ranks. Repeated and concurrent calls have the effect of one.
 func (s *Service) CloseContest(ctx context.Context, contestID uuid.UUID) error {
 	contest, err := s.store.GetContest(ctx, contestID)
 	if err != nil {
@@ -34,9 +33,23 @@ func (s *Service) CloseContest(ctx context.Context, contestID uuid.UUID) error {
 		return fmt.Errorf("close contest %s: %w", contestID, err)
 	}
 	s.invalidateContest(contest)
+	return nil
+}
 
+// ListContestIDsToSummarize returns the closed weekly contests whose summary is still due.
+func (s *Service) ListContestIDsToSummarize(ctx context.Context) ([]uuid.UUID, error) {
+	return s.store.ListSummaryDueContestIDs(ctx)
+}
+
+// SendSummary mails the teacher of a closed weekly contest. Repeated and concurrent calls have the
+// effect of one.
+func (s *Service) SendSummary(ctx context.Context, contestID uuid.UUID) error {
+	contest, err := s.store.GetContest(ctx, contestID)
+	if err != nil {
+		return fmt.Errorf("get contest %s: %w", contestID, err)
+	}
 	var message *mail.Message
-	if contest.ClassID != nil && now.Before(contest.EndsAt.Add(SummaryDeadline)) {
+	if contest.ClassID != nil && s.now().Before(contest.EndsAt.Add(SummaryDeadline)) {
 		message, err = s.prepareSummary(ctx, *contest.ClassID, contestID)
 		// The class can be deleted at any moment.
 		if err != nil && !apperror.IsNotFound(err) {

@@ -56,12 +56,13 @@ type Store interface {
 	ExtendContest(ctx context.Context, contestID uuid.UUID, endsAt time.Time) error
 	DeleteContest(ctx context.Context, contestID uuid.UUID) error
 
-	// ListDueContestIDs returns the ranked contests that ended before endedBefore, and that still
-	// need CloseContest or DeliverSummary.
+	// ListDueContestIDs returns the ranked contests that ended before endedBefore, and have not been closed.
 	ListDueContestIDs(ctx context.Context, endedBefore time.Time) ([]uuid.UUID, error)
 	// CloseContest waits for the entries being written, refuses later ones and stores the final
 	// ranks. It does nothing if the contest has been closed.
 	CloseContest(ctx context.Context, contestID uuid.UUID, closedAt time.Time) error
+	// ListSummaryDueContestIDs returns the closed contests that still need DeliverSummary.
+	ListSummaryDueContestIDs(ctx context.Context) ([]uuid.UUID, error)
 	// DeliverSummary calls send if the contest of a class has been closed, unless an earlier or
 	// concurrent call succeeds.
 	DeliverSummary(ctx context.Context, contestID uuid.UUID, send func() error) error

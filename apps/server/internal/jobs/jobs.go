@@ -14,13 +14,18 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promauto"
 	"github.com/robfig/cron/v3"
+	"golang.org/x/sync/errgroup"
 )
 
 const (
 	taskTimeout = 2 * time.Minute
 	// While a task is unique, other replicas cannot enqueue it. Completing or dropping it ends that.
 	uniqueInterval = taskTimeout
-	concurrency    = 4
+
+	// Each queue has its own workers, so a mail server or Apple that hangs blocks only externalQueue.
+	defaultQueue     = "default"
+	externalQueue    = "external"
+	queueWorkerCount = 4
 
 	// A task is dropped after this many failures. Its work is still due in PostgreSQL, so the next
 	// interval of its job enqueues it again.
@@ -38,10 +43,19 @@ var taskCount = promauto.NewCounterVec(prometheus.CounterOpts{
 type Job struct {
 	Name     string
 	Interval time.Duration
+	// CallsExternalService is set if Run waits for the mail server or Apple.
+	CallsExternalService bool
 	// ListDue returns the ids of everything that is overdue.
 	ListDue func(ctx context.Context) ([]uuid.UUID, error)
 	// Run must be idempotent, since a task is delivered at least once.
 	Run func(ctx context.Context, id uuid.UUID) error
+}
+
+func (j Job) getQueue() string {
+	if j.CallsExternalService {
+		return externalQueue
+	}
+	return defaultQueue
 }
 
 // NewPeriodicJob returns a Job that is always due.
@@ -93,19 +107,28 @@ func (r *Runner) Run(ctx context.Context) error {
 		go enqueue.Run()
 	}
 
+	scheduler.Start()
+	defer func() { <-scheduler.Stop().Done() }()
+	group, groupContext := errgroup.WithContext(ctx)
+	for _, queue := range []string{defaultQueue, externalQueue} {
+		group.Go(func() error { return r.serveQueue(groupContext, queue, mux) })
+	}
+	return group.Wait()
+}
+
+func (r *Runner) serveQueue(ctx context.Context, queue string, handler asynq.Handler) error {
 	server := asynq.NewServer(r.redis, asynq.Config{
-		Concurrency:              concurrency,
+		Queues:                   map[string]int{queue: 1},
+		Concurrency:              queueWorkerCount,
 		LogLevel:                 asynq.FatalLevel,
 		DelayedTaskCheckInterval: retryPollInterval,
 		RetryDelayFunc:           func(retryCount int, _ error, _ *asynq.Task) time.Duration { return r.retryDelay << retryCount },
 		ErrorHandler:             asynq.ErrorHandlerFunc(r.reportFailure),
 	})
-	if err := server.Start(mux); err != nil {
-		return fmt.Errorf("start task server: %w", err)
+	if err := server.Start(handler); err != nil {
+		return fmt.Errorf("start task server of queue %s: %w", queue, err)
 	}
-	scheduler.Start()
 	<-ctx.Done()
-	<-scheduler.Stop().Done()
 	server.Shutdown()
 	return nil
 }
@@ -144,7 +167,8 @@ func enqueueDueTasks(ctx context.Context, client *asynq.Client, job Job) error {
 	}
 	for _, id := range ids {
 		task := asynq.NewTask(job.Name, []byte(id.String()))
-		_, err := client.EnqueueContext(ctx, task, asynq.Unique(uniqueInterval), asynq.Timeout(taskTimeout), asynq.MaxRetry(maxAttemptCount))
+		_, err := client.EnqueueContext(ctx, task,
+			asynq.Queue(job.getQueue()), asynq.Unique(uniqueInterval), asynq.Timeout(taskTimeout), asynq.MaxRetry(maxAttemptCount))
 		if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
 			return fmt.Errorf("enqueue id %s: %w", id, err)
 		}

@@ -18,8 +18,8 @@ import (
 
 const redisDatabaseNumber = 1
 
-func startRunner(t *testing.T, redisURL string, job Job) *Runner {
-	runner, err := NewRunner(redisURL, []Job{job}, slog.New(slog.DiscardHandler))
+func startRunner(t *testing.T, redisURL string, jobs ...Job) *Runner {
+	runner, err := NewRunner(redisURL, jobs, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	runner.retryDelay = time.Millisecond
 	jobstest.StartWorker(t, runner.Run)
@@ -55,7 +55,7 @@ func TestRun_AfterLastRetry_EnqueuesAgainAndArchivesNothing(t *testing.T) {
 	waitForCount(t, &runCount, maxAttemptCount+1)
 	inspector := asynq.NewInspector(runner.redis)
 	defer inspector.Close()
-	archivedTasks, err := inspector.ListArchivedTasks("default")
+	archivedTasks, err := inspector.ListArchivedTasks(defaultQueue)
 	require.NoError(t, err)
 	assert.Empty(t, archivedTasks)
 }
@@ -84,6 +84,31 @@ func TestRun_OnTwoReplicas_RunsOneTaskAtATime(t *testing.T) {
 	waitForCount(t, &runCount, 1)
 	waitForCount(t, &listCount, 6)
 	assert.Equal(t, int32(1), runCount.Load())
+}
+
+func TestRun_WhileExternalTasksHang_RunsOtherJobs(t *testing.T) {
+	var hangingCount, runCount atomic.Int32
+	release := make(chan struct{})
+	defer close(release)
+	externalJob := Job{
+		Name: "external", Interval: time.Second, CallsExternalService: true,
+		ListDue: func(context.Context) ([]uuid.UUID, error) {
+			return []uuid.UUID{uuid.New(), uuid.New(), uuid.New(), uuid.New()}, nil
+		},
+		Run: func(context.Context, uuid.UUID) error {
+			hangingCount.Add(1)
+			<-release
+			return nil
+		},
+	}
+
+	startRunner(t, jobstest.OpenRedis(t, redisDatabaseNumber), externalJob, NewPeriodicJob("test", time.Second, func(context.Context) error {
+		runCount.Add(1)
+		return nil
+	}))
+
+	waitForCount(t, &hangingCount, queueWorkerCount)
+	waitForCount(t, &runCount, runCount.Load()+2)
 }
 
 func TestRun_AfterPanicInListDue_KeepsScheduling(t *testing.T) {

@@ -93,6 +93,10 @@ func (s *Store) CloseContest(ctx context.Context, contestID uuid.UUID, closedAt 
 	})
 }
 
+func (s *Store) ListSummaryDueContestIDs(ctx context.Context) ([]uuid.UUID, error) {
+	return s.queries.ListSummaryDueContestIDs(ctx)
+}
+
 func (s *Store) DeliverSummary(ctx context.Context, contestID uuid.UUID, send func() error) error {
 	// The row stays locked while the mail is sent, and a failure rolls the flag back.
 	return s.runInTransaction(ctx, func(queries *db.Queries) error {

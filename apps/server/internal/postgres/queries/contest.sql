@@ -14,7 +14,11 @@ SELECT id, kind, class_id, stage, date, starts_at, ends_at, topic_ids, question_
 WHERE class_id = $1 ORDER BY starts_at, id;
 
 -- name: ListDueContestIDs :many
-SELECT id FROM contests WHERE kind <> 'daily' AND (closed_at IS NULL OR is_summary_due) AND ends_at < $1;
+SELECT id FROM contests WHERE kind <> 'daily' AND closed_at IS NULL AND ends_at < $1;
+
+-- name: ListSummaryDueContestIDs :many
+-- The condition on kind matches the partial index on ends_at.
+SELECT id FROM contests WHERE kind <> 'daily' AND is_summary_due;
 
 -- name: ExtendContest :exec
 UPDATE contests SET ends_at = $2 WHERE id = $1 AND closed_at IS NULL AND ends_at < $2;

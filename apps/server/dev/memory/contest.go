@@ -67,6 +67,14 @@ func (s *Store) ListClassContests(_ context.Context, classID uuid.UUID) ([]conte
 	return s.listContests(func(row *contestRow) bool { return row.BelongsTo(classID) }), nil
 }
 
+func (s *Store) UpdateContestQuestions(_ context.Context, record contest.Contest) error {
+	defer s.lock()()
+	if row := s.contests[record.ID]; row != nil {
+		row.QuestionIDs, row.Questions = record.QuestionIDs, record.Questions
+	}
+	return nil
+}
+
 func (s *Store) ExtendContest(_ context.Context, contestID uuid.UUID, endsAt time.Time) error {
 	defer s.lock()()
 	if row := s.contests[contestID]; row != nil && row.ClosedAt == nil && row.EndsAt.Before(endsAt) {

@@ -114,7 +114,7 @@ func (a *App) ListJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "account:purge", Interval: time.Minute, ListDue: a.Accounts.ListUserIDsToPurge, Run: a.Accounts.Purge, CallsExternalService: true},
 		jobs.NewPeriodicJob("credentials:expire", time.Hour, a.Accounts.DeleteExpiredCredentials),
-		jobs.NewPeriodicJob("contest:schedule", time.Hour, a.Contests.ScheduleAhead),
+		jobs.NewPeriodicJob("contest:schedule", time.Minute, a.Contests.ScheduleAhead),
 		{Name: "contest:close", Interval: contest.RefreshInterval, ListDue: a.Contests.ListContestIDsToClose, Run: a.Contests.CloseContest},
 		{Name: "contest:summary", Interval: time.Minute, ListDue: a.Contests.ListContestIDsToSummarize, Run: a.Contests.SendSummary, CallsExternalService: true},
 	}

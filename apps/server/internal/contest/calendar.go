@@ -17,11 +17,15 @@ import (
 type stageCalendar map[model.ContestKind][]Contest
 
 // ScheduleAhead creates the upcoming daily, monthly and yearly contests of every stage. Requests
-// create them too, so none is missing while the job is delayed.
+// create them too, so none is missing while the job is delayed. It also brings the questions of
+// the monthly and yearly contests up to date, until SnapshotFreezeLeadTime before their start.
 func (s *Service) ScheduleAhead(ctx context.Context) error {
 	var stageErrors []error
 	for _, stage := range model.Stages {
-		_, err := s.loadCalendar(ctx, stage)
+		calendar, err := s.loadCalendar(ctx, stage)
+		if err == nil {
+			err = s.refreshSnapshots(ctx, calendar)
+		}
 		stageErrors = append(stageErrors, err)
 	}
 	return errors.Join(stageErrors...)

@@ -44,7 +44,7 @@ type Contest struct {
 	EndsAt      time.Time
 	TopicIDs    []int
 	QuestionIDs []uuid.UUID
-	// Questions is the snapshot taken at creation. The List methods of Store leave it nil.
+	// Questions is a snapshot, which only ScheduleAhead changes. The List methods of Store leave it nil.
 	Questions []model.Question
 	// ClosedAt is when the final ranks were stored.
 	ClosedAt *time.Time

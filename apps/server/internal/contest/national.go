@@ -117,22 +117,30 @@ func (s *Service) insertNationalContest(ctx context.Context, input model.Nationa
 	if err := checkPoolSize(input.Kind, pool); err != nil {
 		return Contest{}, err
 	}
-	var history []Contest
-	for _, kind := range nationalKinds {
-		contests, err := s.store.ListStageContests(ctx, kind, input.Stage, model.Date{})
-		if err != nil {
-			return Contest{}, fmt.Errorf("list %s contests of stage %s: %w", kind, input.Stage, err)
-		}
-		history = append(history, contests...)
+	history, err := s.listNationalHistory(ctx, input.Stage, input.StartsAt)
+	if err != nil {
+		return Contest{}, err
 	}
-	// The yearly contest exists for up to a year before it opens. Counting it as the latest use all
-	// that time would leave the monthly contests the same few questions.
-	history = slices.DeleteFunc(history, func(other Contest) bool { return other.StartsAt.After(input.StartsAt) })
 	contest := Contest{
 		ID: input.ID, Kind: input.Kind, Stage: input.Stage, Date: getIndiaDate(input.StartsAt),
 		StartsAt: normalizeInstant(input.StartsAt), EndsAt: normalizeInstant(input.EndsAt),
 	}
 	return s.insertContest(ctx, contest, pool, history)
+}
+
+// listNationalHistory returns the national contests of a stage that start no later than until.
+func (s *Service) listNationalHistory(ctx context.Context, stage model.Stage, until time.Time) ([]Contest, error) {
+	var history []Contest
+	for _, kind := range nationalKinds {
+		contests, err := s.store.ListStageContests(ctx, kind, stage, model.Date{})
+		if err != nil {
+			return nil, fmt.Errorf("list %s contests of stage %s: %w", kind, stage, err)
+		}
+		history = append(history, contests...)
+	}
+	// The yearly contest exists for up to a year before it opens. Counting it as the latest use all
+	// that time would leave the monthly contests the same few questions.
+	return slices.DeleteFunc(history, func(other Contest) bool { return other.StartsAt.After(until) }), nil
 }
 
 func checkNationalWindow(startsAt, endsAt time.Time) error {

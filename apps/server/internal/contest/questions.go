@@ -14,6 +14,20 @@ import (
 // drawQuestions gives the contest the questions of pool that history used least recently. The caller
 // has checked the size of pool. Ties and the order are random, but the same on every replica.
 func (c *Contest) drawQuestions(pool []model.Question, history []Contest) {
+	random := c.newRandom()
+	questions := sortByLastUse(random, pool, history)[:questionCountByKind[c.Kind]]
+	shuffleQuestions(random, questions)
+	c.setQuestions(questions)
+}
+
+func (c Contest) newRandom() *rand.Rand {
+	var seed [32]byte
+	copy(seed[:], c.ID[:])
+	return rand.New(rand.NewChaCha8(seed)) //nolint:gosec // Every replica must draw the same questions.
+}
+
+// sortByLastUse returns a copy of pool, with the question that history used least recently first.
+func sortByLastUse(random *rand.Rand, pool []model.Question, history []Contest) []model.Question {
 	lastUseByQuestionID := map[uuid.UUID]time.Time{}
 	for _, earlier := range history {
 		for _, questionID := range earlier.QuestionIDs {
@@ -22,18 +36,16 @@ func (c *Contest) drawQuestions(pool []model.Question, history []Contest) {
 			}
 		}
 	}
-	var seed [32]byte
-	copy(seed[:], c.ID[:])
-	random := rand.New(rand.NewChaCha8(seed)) //nolint:gosec // Every replica must draw the same questions.
-
 	questions := slices.Clone(pool)
 	shuffleQuestions(random, questions)
 	slices.SortStableFunc(questions, func(a, b model.Question) int {
 		return lastUseByQuestionID[a.ID].Compare(lastUseByQuestionID[b.ID])
 	})
-	c.Questions = questions[:questionCountByKind[c.Kind]]
-	shuffleQuestions(random, c.Questions)
+	return questions
+}
 
+func (c *Contest) setQuestions(questions []model.Question) {
+	c.Questions = questions
 	c.QuestionIDs = make([]uuid.UUID, len(c.Questions))
 	for index, question := range c.Questions {
 		c.QuestionIDs[index] = question.ID

@@ -52,6 +52,8 @@ type Store interface {
 	// ListStageContests and ListClassContests order by start.
 	ListStageContests(ctx context.Context, kind model.ContestKind, stage model.Stage, from model.Date) ([]Contest, error)
 	ListClassContests(ctx context.Context, classID uuid.UUID) ([]Contest, error)
+	// UpdateContestQuestions stores Questions and QuestionIDs.
+	UpdateContestQuestions(ctx context.Context, contest Contest) error
 	// ExtendContest does nothing if the contest has been closed, or ends after endsAt.
 	ExtendContest(ctx context.Context, contestID uuid.UUID, endsAt time.Time) error
 	DeleteContest(ctx context.Context, contestID uuid.UUID) error

@@ -60,6 +60,14 @@ func (s *Store) ListClassContests(ctx context.Context, classID uuid.UUID) ([]con
 	return convertRows(rows, func(row db.ListClassContestsRow) contest.Contest { return convertContest(db.ListStageContestsRow(row)) }), err
 }
 
+func (s *Store) UpdateContestQuestions(ctx context.Context, record contest.Contest) error {
+	questions, err := json.Marshal(record.Questions)
+	if err != nil {
+		return fmt.Errorf("encode questions: %w", err)
+	}
+	return s.queries.UpdateContestQuestions(ctx, record.ID, record.QuestionIDs, questions)
+}
+
 func (s *Store) ExtendContest(ctx context.Context, contestID uuid.UUID, endsAt time.Time) error {
 	return s.queries.ExtendContest(ctx, contestID, endsAt)
 }

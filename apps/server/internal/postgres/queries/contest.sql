@@ -20,6 +20,9 @@ SELECT id FROM contests WHERE kind <> 'daily' AND closed_at IS NULL AND ends_at 
 -- The condition on kind matches the partial index on ends_at.
 SELECT id FROM contests WHERE kind <> 'daily' AND is_summary_due;
 
+-- name: UpdateContestQuestions :exec
+UPDATE contests SET question_ids = $2, questions = $3 WHERE id = $1;
+
 -- name: ExtendContest :exec
 UPDATE contests SET ends_at = $2 WHERE id = $1 AND closed_at IS NULL AND ends_at < $2;
 

@@ -51,7 +51,8 @@ export class TypedSpeechRecognizer implements SpeechRecognizer {
     input.placeholder = 'Preview: type what the child says';
     input.autocomplete = 'off';
     input.spellcheck = false;
-    input.style.cssText = 'flex: 1; min-width: 0; padding: 6px; font: 14px system-ui;';
+    input.style.cssText =
+      'flex: 1; min-width: 0; color: #172326; background: #fff; padding: 6px; font: 14px system-ui;';
     input.oninput = () => listener.onResult(input.value, false);
     input.onkeydown = ({ key }) => key !== 'Enter' || finalizeSegment(session);
 

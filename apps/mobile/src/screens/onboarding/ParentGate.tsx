@@ -12,7 +12,7 @@ import {
   StyledText,
 } from '../../components';
 import { createGateSum } from '../../domain/parentGate';
-import { ThemeProvider, useThemeScheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, ThemeProvider, useThemeScheme } from '../../theme';
 
 const MAX_DIGIT_COUNT = 3;
 const MIN_HEIGHT_FOR_PICTURE = 720;
@@ -28,7 +28,8 @@ export function ParentGate({ onPass, onClose }: ParentGateProps): ReactElement {
   const [sum, setSum] = useState(createGateSum);
   const [answer, setAnswer] = useState('');
   const [hasFailed, setHasFailed] = useState(false);
-  const hasRoomForPicture = useWindowDimensions().height >= MIN_HEIGHT_FOR_PICTURE;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForPicture = height / fontScale >= MIN_HEIGHT_FOR_PICTURE;
 
   function submitAnswer(): void {
     if (Number(answer) === sum.left + sum.right) return onPass();
@@ -65,10 +66,19 @@ export function ParentGate({ onPass, onClose }: ParentGateProps): ReactElement {
         >
           <ScrollContent className="items-center justify-center">
             {hasRoomForPicture && <Illustration name="parentGate" size={128} className="mb-2" />}
-            <StyledText role="heading" variant="headlineLarge" className="text-center">
+            <StyledText
+              role="heading"
+              variant="headlineLarge"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="text-center"
+            >
               {t('onboarding.gate.title')}
             </StyledText>
-            <StyledText color="foregroundMuted" className="text-center">
+            <StyledText
+              color="foregroundMuted"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="text-center"
+            >
               {t('onboarding.gate.description')}
             </StyledText>
             <View className="mb-1 mt-4 flex-row flex-wrap items-center justify-center gap-3">

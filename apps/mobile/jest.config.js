@@ -21,7 +21,8 @@ const nodeProject = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  // The first screen test of a worker compiles React Native, which is slow with a cold cache.
+  testTimeout: 120_000,
   projects: [
     { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     // jest-expo replaces the global fetch, so tests that call a server run in plain Node.

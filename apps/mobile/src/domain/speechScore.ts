@@ -10,8 +10,8 @@ const MAX_COST_PER_LETTER = 0.2;
 const WEAK_LETTER_COST = 0.4;
 const SIMILAR_LETTER_COST = 0.5;
 const WEAK_LETTERS = 'ah';
-const SIMILAR_LETTER_GROUPS = ['mn', 'td', 'kg', 'pb', 'bv', 'cj', 'iy', 'uv', 'ie', 'uo', 'iu'];
-const SIMILAR_PAIRS = new Set(SIMILAR_LETTER_GROUPS.flatMap(([a, b]) => [a + b, b + a]));
+const SIMILAR_LETTER_PAIRS = ['mn', 'td', 'kg', 'pb', 'bv', 'cj', 'iy', 'uv', 'ie', 'uo', 'iu'];
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 // A shorter key occurs in unrelated speech by chance.
 const MIN_DISTINCTIVE_KEY_LENGTH = 7;
 
@@ -21,33 +21,44 @@ interface Alignment {
   needsContinuation: boolean;
 }
 
-function getGapCost(letter: string): number {
-  return WEAK_LETTERS.includes(letter) ? WEAK_LETTER_COST : 1;
+function computeSubstitutionCost(expected: string, actual: string): number {
+  if (expected === actual) return 0;
+  const isSimilar = SIMILAR_LETTER_PAIRS.some(
+    (pair) => pair.includes(expected) && pair.includes(actual),
+  );
+  return isSimilar ? SIMILAR_LETTER_COST : 1;
 }
 
-function getSubstitutionCost(expected: string, actual: string): number {
-  if (expected === actual) return 0;
-  return SIMILAR_PAIRS.has(expected + actual) ? SIMILAR_LETTER_COST : 1;
+// Both tables are indexed by position in ALPHABET.
+const GAP_COSTS = [...ALPHABET].map((letter) =>
+  WEAK_LETTERS.includes(letter) ? WEAK_LETTER_COST : 1,
+);
+const SUBSTITUTION_COSTS = [...ALPHABET].map((expected) =>
+  [...ALPHABET].map((actual) => computeSubstitutionCost(expected, actual)),
+);
+
+function encodeLetters(key: string): number[] {
+  return [...key].map((letter) => ALPHABET.indexOf(letter));
 }
 
 /** Every offset up to which `letters`, read from `startOffset`, is within edit distance of `key`. */
-function findMatchEndOffsets(key: string, letters: string, startOffset: number): number[] {
+function findMatchEndOffsets(key: number[], letters: number[], startOffset: number): number[] {
   const maxCost = key.length * MAX_COST_PER_LETTER;
   const costs = [0];
-  for (const letter of key) costs.push(costs[costs.length - 1] + getGapCost(letter));
+  for (const letter of key) costs.push(costs[costs.length - 1] + GAP_COSTS[letter]);
 
   const endOffsets: number[] = [];
   for (let offset = startOffset; offset < letters.length; offset++) {
-    const letter = letters[offset];
-    const insertionCost = getGapCost(letter);
+    const insertionCost = GAP_COSTS[letters[offset]];
+    const substitutionCosts = SUBSTITUTION_COSTS[letters[offset]];
     let diagonalCost = costs[0];
     costs[0] += insertionCost;
     let minCost = costs[0];
     for (let index = 1; index <= key.length; index++) {
       const cost = Math.min(
-        diagonalCost + getSubstitutionCost(key[index - 1], letter),
+        diagonalCost + substitutionCosts[key[index - 1]],
         costs[index] + insertionCost,
-        costs[index - 1] + getGapCost(key[index - 1]),
+        costs[index - 1] + GAP_COSTS[key[index - 1]],
       );
       diagonalCost = costs[index];
       costs[index] = cost;
@@ -65,7 +76,7 @@ function selectLonger(alignment: Alignment, other: Alignment | undefined): Align
 
 /** The longest in-order match of `verseKeys` against the transcript, whose spaces may differ. */
 function alignWords(verseKeys: string[], spokenKeys: string[]): number[] {
-  const letters = spokenKeys.join('');
+  const letters = encodeLetters(spokenKeys.join(''));
   const boundaries = new Set([0]);
   let letterCount = 0;
   for (const key of spokenKeys) boundaries.add((letterCount += key.length));
@@ -76,7 +87,7 @@ function alignWords(verseKeys: string[], spokenKeys: string[]): number[] {
   // By offset: the longest alignment that ends there with the previous verse word.
   let previousByOffset: (Alignment | undefined)[] = [];
 
-  verseKeys.forEach((key, wordIndex) => {
+  verseKeys.map(encodeLetters).forEach((key, wordIndex) => {
     const currentByOffset: (Alignment | undefined)[] = [];
     for (let startOffset = 0; startOffset < letters.length; startOffset++) {
       const base = boundaries.has(startOffset)
